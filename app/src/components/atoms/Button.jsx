@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton, useTheme } from 'react-native-paper';
+import { colours, sizes, tones, type } from '../../themes/theme';
+
+/** `mode` is contained, outlined or text. While `loading` it takes no second press. */
+export function Button({ label, mode = 'contained', tone, loading, disabled, style, ...props }) {
+  const { target } = useTheme();
+  const colour = tone ? tones[tone].strong : colours.primary;
+  return (
+    <PaperButton
+      accessibilityLabel={label}
+      {...props}
+      mode={mode}
+      icon={loading ? 'timer-sand' : props.icon}
+      disabled={disabled || loading}
+      buttonColor={mode === 'contained' ? colour : undefined}
+      textColor={mode === 'contained' ? colours.onPrimary : colour}
+      style={[styles.button, style]}
+      contentStyle={{ minHeight: target }}
+      labelStyle={type.strong}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({ button: { borderRadius: sizes.radius } });
