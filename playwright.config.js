@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, TABLET } from './e2e/support/browser.js';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: { ...TABLET, launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'quick', testDir: 'e2e', testMatch: '*.spec.js', testIgnore: 'slow/**' },
+    { name: 'slow', testDir: 'e2e/slow', testMatch: '*.spec.js', timeout: 30 * 60_000 },
+  ],
+});
