@@ -17,7 +17,12 @@ function isInstalled() {
   );
 }
 
-if (!isInstalled()) {
+// The install ends by running `prepare`, which comes back here.
+if (!process.env.BMF_INSTALLING && !isInstalled()) {
   console.log('Installing dependencies. The first time, this takes a few minutes.');
-  npm(['ci', '--include=dev', '--no-audit', '--no-fund']);
+  // npm hands its own flags down, such as those of `npm install --global GIT_URL`.
+  const inherited = ['--global=false', '--dry-run=false', '--prefix=.'];
+  npm(['ci', '--include=dev', '--no-audit', '--no-fund', ...inherited], {
+    env: { BMF_INSTALLING: '1' },
+  });
 }

@@ -13,7 +13,8 @@ export function run(program, args, { cwd = ROOT, env, ...options } = {}) {
     ...options,
   });
   if (error) throw error;
-  if (status !== 0) throw new Error(`${[program, ...args].join(' ')} failed (${signal ?? status})`);
+  if (status !== 0)
+    throw new Error(`${[program, ...args.slice(0, 2)].join(' ')} failed (${signal ?? status})`);
 }
 
 export const node = (args, options) => run(process.execPath, args, options);
