@@ -1,0 +1,48 @@
+class Placeholder {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
+
+/**
+ * A query that is built once and run often, for the paths where building it would cost more
+ * than running it. `build(db, given)` uses `given.name` wherever a value goes; the result is
+ * called as `(db, { name })` and resolves to the rows.
+ */
+export function prepared(build) {
+  const compiledByDatabase = new WeakMap();
+  return async (db, values) => {
+    const { adapter } = db.getExecutor();
+    if (!compiledByDatabase.has(adapter)) {
+      compiledByDatabase.set(adapter, build(db, placeholders).compile());
+    }
+    const compiled = compiledByDatabase.get(adapter);
+    const parameters = compiled.parameters.map((each) =>
+      each instanceof Placeholder ? (values[each.name] ?? null) : each,
+    );
+    return (await db.executeQuery({ ...compiled, parameters })).rows;
+  };
+}
+
+/** Like `prepared`, for the first row or undefined. */
+export function preparedRow(build) {
+  const run = prepared(build);
+  return async (db, values) => (await run(db, values))[0];
+}
+
+export const columnsOf = (source, names) =>
+  Object.fromEntries(names.map((name) => [name, source[name]]));
+
+export const preparedInsert = (table, names) =>
+  prepared((db, given) => db.insertInto(table).values(columnsOf(given, names)));
+
+/** Sets `names` on the row whose id is the `id` given. */
+export const preparedUpdate = (table, names) =>
+  prepared((db, given) =>
+    db.updateTable(table).set(columnsOf(given, names)).where('id', '=', given.id),
+  );
+
+export const preparedFind = (table) =>
+  preparedRow((db, given) => db.selectFrom(table).selectAll().where('id', '=', given.id));

@@ -1,0 +1,82 @@
+import { finished } from 'node:stream';
+import { LIMITS, MEGABYTE } from '#rules/limits';
+import { valid } from './input.js';
+import { Problem, invalid, tooLarge } from './problems.js';
+
+// What a multipart body may hold beside its file.
+const FORM_BYTES = MEGABYTE;
+const FORM_LIMITS = { files: 1, fields: 30, fieldSize: 16 * 1024 };
+
+const declaresMoreThan = (request, fileBytes) =>
+  Number(request.headers['content-length']) > fileBytes + FORM_BYTES;
+
+const unreadable = (message) => new Problem('unreadable_request', { message });
+
+/** Reads every body but a multipart one as JSON. An empty body is an empty object. */
+export function parseBodies(app) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => {
+    let body;
+    try {
+      body = bytes.length === 0 ? {} : JSON.parse(bytes);
+    } catch {
+      throw unreadable('The body is not valid JSON');
+    }
+    if (Array.isArray(body) || typeof body !== 'object' || body === null) {
+      throw unreadable('The body must be a JSON object');
+    }
+    return body;
+  });
+}
+
+/** Reads and drops what is left of a body. Resolves at its end, or once it is past every limit. */
+export function discardBody(request) {
+  const { raw } = request;
+  if (raw.complete || raw.readableEnded || raw.destroyed) return Promise.resolve();
+  return new Promise((resolve) => {
+    let allowance = LIMITS.planOrDocumentBytes + FORM_BYTES;
+    if (declaresMoreThan(request, LIMITS.planOrDocumentBytes)) resolve();
+    finished(raw, () => resolve());
+    raw.unpipe();
+    raw.on('data', (chunk) => {
+      allowance -= chunk.length;
+      if (allowance < 0) resolve();
+    });
+    raw.resume();
+  });
+}
+
+async function readParts(request, { maxBytes, what }) {
+  const fields = {};
+  let file;
+  try {
+    for await (const part of request.parts({ limits: { ...FORM_LIMITS, fileSize: maxBytes } })) {
+      if (part.type === 'field') {
+        fields[part.fieldname] = part.value;
+        continue;
+      }
+      // The parser would read an oversized file to its end before saying so.
+      part.file.on('limit', () => part.file.destroy(tooLarge(what, maxBytes)));
+      file = { name: part.fieldname, filename: part.filename, bytes: await part.toBuffer() };
+    }
+  } catch (error) {
+    if (error instanceof Problem) throw error;
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge(what, maxBytes);
+    throw unreadable('The upload was cut short, or is not a form with one file');
+  }
+  return { fields, file };
+}
+
+/**
+ * Reads a multipart body: its `fields`, checked by `schema`, and the `bytes` of its file.
+ * `what` names the file in the answer to one over `maxBytes`, as in "A photo".
+ */
+export async function readUpload(request, { schema, maxBytes, what }) {
+  if (!request.isMultipart()) throw invalid({ file: 'Send the file as multipart/form-data' });
+  if (declaresMoreThan(request, maxBytes)) throw tooLarge(what, maxBytes);
+  const { fields, file } = await readParts(request, { maxBytes, what });
+  const checked = schema ? valid(schema, fields) : {};
+  if (file?.name !== 'file') throw invalid({ file: 'Choose a file' });
+  if (file.bytes.length === 0) throw invalid({ file: 'The file is empty' });
+  return { fields: checked, bytes: file.bytes, filename: file.filename };
+}

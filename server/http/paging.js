@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { object } from 'yup';
+import { between, text, wholeNumber } from '#rules/fields';
+import { LIMITS } from '#rules/limits';
+import { valid } from './input.js';
+import { invalid } from './problems.js';
+
+const pageSchema = object({
+  limit: wholeNumber(`Use a limit from 1 to ${LIMITS.maxPageSize}`, between(1, LIMITS.maxPageSize)),
+  after: text(4000),
+});
+
+const toExpression = (column) => (typeof column === 'string' ? sql.ref(column) : column);
+
+/** A sort key over a column's name or an expression, which must never be null. */
+export const textKey = (column) => ({
+  expression: toExpression(column),
+  accepts: (value) => typeof value === 'string' && !value.includes('\0'),
+});
+
+export const numberKey = (column) => ({
+  expression: toExpression(column),
+  accepts: (value) => Number.isInteger(value) && Math.abs(value) < 2 ** 31,
+});
+
+/** Sorts text without regard to case. */
+export const nameKey = (column) => textKey(sql`lower(${sql.ref(column)})`);
+
+function readPosition(after, keys) {
+  const refusal = () => invalid({ after: 'Use the `next` of the previous page' });
+  let values;
+  try {
+    values = JSON.parse(Buffer.from(after, 'base64url'));
+  } catch {
+    throw refusal();
+  }
+  const fits = Array.isArray(values) && values.length === keys.length;
+  if (!fits || !keys.every((key, index) => key.accepts(values[index]))) throw refusal();
+  return values;
+}
+
+/**
+ * One page of `query` as `{ items, next }`, by the `limit` and `after` in `params`. It seeks by
+ * `keys`, the last of them unique, so a late page costs what the first does.
+ */
+export async function readPage(query, params, keys, direction = 'asc') {
+  const page = valid(pageSchema, params);
+  const limit = page.limit ?? LIMITS.defaultPageSize;
+  const expressions = keys.map((key) => key.expression);
+  const aliases = keys.map((_, index) => `sortKey${index}`);
+
+  let paged = query.select(expressions.map((each, index) => each.as(aliases[index])));
+  for (const each of expressions) paged = paged.orderBy(each, direction);
+  if (page.after) {
+    const position = sql`(${sql.join(readPosition(page.after, keys))})`;
+    paged = paged.where(sql`(${sql.join(expressions)})`, direction === 'asc' ? '>' : '<', position);
+  }
+  const rows = await paged.limit(limit + 1).execute();
+
+  const last = rows.length > limit && aliases.map((alias) => rows[limit - 1][alias]);
+  return {
+    items: rows
+      .slice(0, limit)
+      .map((row) => Object.fromEntries(Object.entries(row).filter(([n]) => !aliases.includes(n)))),
+    next: last ? Buffer.from(JSON.stringify(last)).toString('base64url') : null,
+  };
+}

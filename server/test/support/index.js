@@ -1,0 +1,4 @@
+export * from './callers.js';
+export * from './database.js';
+export * from './firm.js';
+export * from './pictures.js';
