@@ -22,5 +22,9 @@ function isEncryptedOrLocal(origin) {
 export const serverAddressSchema = object({
   origin: matching(ADDRESS, NOT_AN_ADDRESS, toOrigin)
     .required(NOT_AN_ADDRESS)
-    .test('tls', 'Use an https:// address, so that photos and passwords travel encrypted', isEncryptedOrLocal),
+    .test(
+      'tls',
+      'Use an https:// address, so that photos and passwords travel encrypted',
+      isEncryptedOrLocal,
+    ),
 });

@@ -30,7 +30,9 @@ export function AccountProvider({ children }) {
   const repositories = useMemo(() => createApiRepositories(api), [api]);
 
   useEffect(() => {
-    const listener = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const listener = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => {
       listener.remove();
       queryClient.clear();

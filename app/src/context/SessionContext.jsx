@@ -5,7 +5,11 @@ import { sessionReducer } from './sessionReducer';
 
 const SessionContext = createContext(null);
 
-const storedState = () => ({ server: accountRepository.server(), session: accountRepository.cachedSession(), signIns: 0 });
+const storedState = () => ({
+  server: accountRepository.server(),
+  session: accountRepository.cachedSession(),
+  signIns: 0,
+});
 
 export function SessionProvider({ children }) {
   const [state, dispatch] = useReducer(sessionReducer, undefined, storedState);
@@ -14,10 +18,16 @@ export function SessionProvider({ children }) {
 
   const actions = useMemo(
     () => ({
-      connect: async (address) => dispatch({ type: 'connected', server: await accountRepository.connect(address) }),
+      connect: async (address) =>
+        dispatch({ type: 'connected', server: await accountRepository.connect(address) }),
       canChooseServer: accountRepository.canChooseServer,
       forgetServer: () => dispatch({ type: 'serverForgotten' }),
-      signIn: async (way, fields) => dispatch({ type: 'signedIn', way, session: await accountRepository.signIn(origin, way, fields) }),
+      signIn: async (way, fields) =>
+        dispatch({
+          type: 'signedIn',
+          way,
+          session: await accountRepository.signIn(origin, way, fields),
+        }),
       refreshed: (session) => dispatch({ type: 'refreshed', session }),
       async signOut(userId, { wasRefused = false } = {}) {
         dispatch({ type: 'signedOut', userId, wasRefused });
@@ -40,7 +50,10 @@ export function SessionProvider({ children }) {
     tagCrashReports(user);
   }, [user]);
 
-  const value = useMemo(() => ({ ...state, ...actions, origin, user }), [state, actions, origin, user]);
+  const value = useMemo(
+    () => ({ ...state, ...actions, origin, user }),
+    [state, actions, origin, user],
+  );
   return <SessionContext value={value}>{children}</SessionContext>;
 }
 

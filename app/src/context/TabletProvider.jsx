@@ -20,9 +20,15 @@ export default function TabletProvider({ children }) {
   if (error) {
     const isInUse = error.name === 'TabletInUseError';
     return (
-      <EmptyState icon={isInUse ? 'tab' : 'database-alert'} title={t(isInUse ? 'tablet.inUse' : 'tablet.cannotOpen')} message={isInUse ? t('tablet.inUseHint') : error.message}>
+      <EmptyState
+        icon={isInUse ? 'tab' : 'database-alert'}
+        title={t(isInUse ? 'tablet.inUse' : 'tablet.cannotOpen')}
+        message={isInUse ? t('tablet.inUseHint') : error.message}
+      >
         <Button label={t('retry')} icon="refresh" onPress={retry} />
-        {!isInUse && <Button label={t('account.signOut')} mode="text" onPress={() => signOut(user.id)} />}
+        {!isInUse && (
+          <Button label={t('account.signOut')} mode="text" onPress={() => signOut(user.id)} />
+        )}
       </EmptyState>
     );
   }

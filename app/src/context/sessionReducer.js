@@ -9,11 +9,21 @@ export function sessionReducer(state, action) {
     case 'serverForgotten':
       return { ...state, server: {} };
     case 'signedIn':
-      return { ...state, session: action.session, signIns: state.signIns + 1, wasRefused: false, opensAtHome: state.opensAtHome || action.way !== 'password' };
+      return {
+        ...state,
+        session: action.session,
+        signIns: state.signIns + 1,
+        wasRefused: false,
+        opensAtHome: state.opensAtHome || action.way !== 'password',
+      };
     case 'refreshed':
-      return state.session?.user.id === action.session.user.id ? { ...state, session: action.session } : state;
+      return state.session?.user.id === action.session.user.id
+        ? { ...state, session: action.session }
+        : state;
     case 'signedOut':
-      return state.session?.user.id === action.userId ? { ...state, session: null, wasRefused: action.wasRefused, opensAtHome: true } : state;
+      return state.session?.user.id === action.userId
+        ? { ...state, session: null, wasRefused: action.wasRefused, opensAtHome: true }
+        : state;
     default:
       throw new Error(`Unknown session action ${action.type}`);
   }

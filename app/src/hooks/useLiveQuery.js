@@ -24,7 +24,8 @@ const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 /** For a list of `{ items, next }` pages. `data` is the rows so far; CardList asks for more. */
 export function usePagedQuery(queryKey, fetchPage, options) {
   // A poll reads every loaded page again, so a list that was scrolled far polls less often.
-  const interval = ({ state }) => POLL_MS * Math.ceil((state.data?.pages.length || 1) / PAGES_PER_POLL);
+  const interval = ({ state }) =>
+    POLL_MS * Math.ceil((state.data?.pages.length || 1) / PAGES_PER_POLL);
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),

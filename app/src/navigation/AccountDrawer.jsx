@@ -20,8 +20,18 @@ export function AccountDrawer({ navigation }) {
 
   async function leave() {
     const count = tablet?.sync.status().waiting;
-    const message = [count && t('account.signOutUnsent', { count }), !isOnline && t('account.signOutOffline')].filter(Boolean).join('\n\n');
-    const question = { title: t('account.signOutTitle'), message, label: t('account.signOut'), icon: 'logout' };
+    const message = [
+      count && t('account.signOutUnsent', { count }),
+      !isOnline && t('account.signOutOffline'),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+    const question = {
+      title: t('account.signOutTitle'),
+      message,
+      label: t('account.signOut'),
+      icon: 'logout',
+    };
     if (!message || (await confirm(question))) await signOut(user.id);
   }
 
@@ -41,7 +51,12 @@ export function AccountDrawer({ navigation }) {
             <Text muted>{user.email}</Text>
             <Text muted>{t(`role.${user.role}`)}</Text>
           </View>
-          <Button mode="outlined" icon="key" label={t('screen.changePassword')} onPress={changePassword} />
+          <Button
+            mode="outlined"
+            icon="key"
+            label={t('screen.changePassword')}
+            onPress={changePassword}
+          />
           <Button icon="logout" label={t('account.signOut')} onPress={leave} />
         </View>
       )}

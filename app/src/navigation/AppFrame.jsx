@@ -22,7 +22,9 @@ function SignedIn({ role }) {
   const isTechnician = role === 'technician';
   return (
     <>
-      {!useIsOnline() && <ConnectivityStrip message={t(isTechnician ? 'offlineStripTechnician' : 'offlineStrip')} />}
+      {!useIsOnline() && (
+        <ConnectivityStrip message={t(isTechnician ? 'offlineStripTechnician' : 'offlineStrip')} />
+      )}
       {isTechnician ? (
         <TabletProvider>
           <RootNavigator />

@@ -15,8 +15,13 @@ function LeaveGuard() {
   const { dirty, isSubmitting } = useFormikContext();
   const { confirm, confirmation } = useConfirm();
   usePreventRemove(dirty && !isSubmitting, async ({ data }) => {
-    const question = { title: t('leave.title'), message: t('leave.message'), cancelLabel: t('leave.stay') };
-    if (await confirm({ ...question, label: t('discard'), icon: 'delete', tone: 'danger' })) navigation.dispatch(data.action);
+    const question = {
+      title: t('leave.title'),
+      message: t('leave.message'),
+      cancelLabel: t('leave.stay'),
+    };
+    if (await confirm({ ...question, label: t('discard'), icon: 'delete', tone: 'danger' }))
+      navigation.dispatch(data.action);
   });
   return confirmation;
 }

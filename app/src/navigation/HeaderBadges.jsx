@@ -32,5 +32,14 @@ export function HeldBadge() {
   const navigation = useNavigation();
   const count = useHeldCount();
   if (count === 0) return null;
-  return <HeaderBadge testID="held-badge" icon="inbox-arrow-down" text={count} label={t('held', { count })} {...COUNT_LOOK} onPress={() => navigation.navigate(...toSection('HeldWork'))} />;
+  return (
+    <HeaderBadge
+      testID="held-badge"
+      icon="inbox-arrow-down"
+      text={count}
+      label={t('held', { count })}
+      {...COUNT_LOOK}
+      onPress={() => navigation.navigate(...toSection('HeldWork'))}
+    />
+  );
 }

@@ -33,7 +33,10 @@ function SectionTabs({ sections }) {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(section.title), tabBarIcon: ({ color }) => <Icon name={section.icon} color={color} /> }}
+          options={{
+            title: t(section.title),
+            tabBarIcon: ({ color }) => <Icon name={section.icon} color={color} />,
+          }}
         />
       ))}
     </Tabs.Navigator>
@@ -42,7 +45,10 @@ function SectionTabs({ sections }) {
 
 export function HomeNavigator({ sections }) {
   return (
-    <Drawer.Navigator screenOptions={{ headerShown: false, drawerType: 'front' }} drawerContent={(props) => <AccountDrawer {...props} />}>
+    <Drawer.Navigator
+      screenOptions={{ headerShown: false, drawerType: 'front' }}
+      drawerContent={(props) => <AccountDrawer {...props} />}
+    >
       <Drawer.Screen name="Sections">{() => <SectionTabs sections={sections} />}</Drawer.Screen>
     </Drawer.Navigator>
   );

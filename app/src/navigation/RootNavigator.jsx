@@ -13,7 +13,13 @@ const Stack = createNativeStackNavigator();
 
 const theme = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colours.primary, background: colours.background, text: colours.text, border: colours.border },
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.primary,
+    background: colours.background,
+    text: colours.text,
+    border: colours.border,
+  },
 };
 
 /** The signed-out stack, or one role's. It is mounted afresh when the user or their role changes. */
@@ -28,10 +34,18 @@ export function RootNavigator() {
       theme={theme}
       linking={linking}
       documentTitle={{ formatter }}
-      initialState={opensAtHome ? { routes: [user ? { name: 'Home' } : { name: 'SignIn', path: '/' }] } : undefined}
+      initialState={
+        opensAtHome
+          ? { routes: [user ? { name: 'Home' } : { name: 'SignIn', path: '/' }] }
+          : undefined
+      }
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-        {user && <Stack.Screen name="Home">{() => <HomeNavigator sections={routes.sections} />}</Stack.Screen>}
+        {user && (
+          <Stack.Screen name="Home">
+            {() => <HomeNavigator sections={routes.sections} />}
+          </Stack.Screen>
+        )}
         {routes.screens.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}

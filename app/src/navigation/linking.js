@@ -8,9 +8,16 @@ export function linkingFor({ sections, screens }) {
   const home = { Home: { screens: { Sections: { screens: addressesOf(sections) } } } };
   return {
     prefixes: [createURL('/')],
-    config: sections.length > 0 ? { initialRouteName: 'Home', screens: { ...home, ...addressesOf(screens) } } : { screens: addressesOf(screens) },
+    config:
+      sections.length > 0
+        ? { initialRouteName: 'Home', screens: { ...home, ...addressesOf(screens) } }
+        : { screens: addressesOf(screens) },
   };
 }
 
 /** The arguments of `navigate` that lead to a section from anywhere. */
-export const toSection = (name) => ['Home', { screen: 'Sections', params: { screen: name } }, { pop: true }];
+export const toSection = (name) => [
+  'Home',
+  { screen: 'Sections', params: { screen: name } },
+  { pop: true },
+];

@@ -2,7 +2,11 @@ import { createApiClient } from '../services/api/client';
 import { waitingOnThisDevice } from '../services/database/waitingOnThisDevice';
 import { canChooseServer, sessionStore } from '../services/session/sessionStore';
 
-const SIGN_IN_PATHS = { password: '/auth/login', setup: '/setup', invitation: '/auth/accept-invite' };
+const SIGN_IN_PATHS = {
+  password: '/auth/login',
+  setup: '/setup',
+  invitation: '/auth/accept-invite',
+};
 
 export const accountRepository = {
   canChooseServer,
@@ -29,7 +33,8 @@ export const accountRepository = {
     const { refreshToken } = sessionStore.session(userId) ?? {};
     await sessionStore.end(userId);
     // Out of signal the token cannot be revoked, but no copy of it is left.
-    if (refreshToken) Promise.allSettled([createApiClient({ origin }).post('/auth/logout', { refreshToken })]);
+    if (refreshToken)
+      Promise.allSettled([createApiClient({ origin }).post('/auth/logout', { refreshToken })]);
   },
 
   apiFor(origin, userId, { onRefreshed, onSignedOut, onConnectivity }) {

@@ -5,12 +5,16 @@ import { holdBytes } from '../services/media/holdBytes';
 /** What the screens of every role share, read from the API. Technicians get it from the tablet. */
 export function createApiRepositories(api) {
   // In memory and for this sign-in only: a cache on disk would outlive it.
-  const recentFiles = new LRUCache({ maxSize: 12 * MEGABYTE, sizeCalculation: (bytes) => bytes.length || 1 });
+  const recentFiles = new LRUCache({
+    maxSize: 12 * MEGABYTE,
+    sizeCalculation: (bytes) => bytes.length || 1,
+  });
   return {
     projects: { get: (id) => api.get(`/projects/${id}`) },
     entries: {
       get: (id) => api.get(`/entries/${id}`),
-      list: (projectId, filters) => api.get(`/projects/${projectId}/entries`, { ...filters, order: 'newest' }),
+      list: (projectId, filters) =>
+        api.get(`/projects/${projectId}/entries`, { ...filters, order: 'newest' }),
       pins: async (projectId) => (await api.get(`/projects/${projectId}/pins`)).items,
     },
     files: {

@@ -5,4 +5,5 @@ export const errorMessage = (error) =>
   error instanceof OfflineError ? i18n.t('noConnection') : error.message;
 
 /** The server answered, and asking again will not change its answer. */
-export const isRefusal = (error) => error?.status >= 400 && error.status < 500 && error.status !== 429;
+export const isRefusal = (error) =>
+  error?.status >= 400 && error.status < 500 && error.status !== 429;

@@ -14,7 +14,12 @@ export function Chip({ label, count, icon, selected, role = 'radio', style, ...p
       {...props}
       role={role}
       aria-checked={Boolean(selected)}
-      style={[styles.chip, { minHeight: target, minWidth: target }, selected && styles.selected, style]}
+      style={[
+        styles.chip,
+        { minHeight: target, minWidth: target },
+        selected && styles.selected,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
       <Text variant="strong" style={[styles.label, { color }]}>

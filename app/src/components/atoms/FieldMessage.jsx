@@ -6,7 +6,13 @@ import { Text } from './Text';
 export function FieldMessage({ error, hint }) {
   if (!error && !hint) return null;
   return (
-    <Text variant="note" muted tone={error ? 'danger' : undefined} role={error ? 'alert' : undefined} style={styles.message}>
+    <Text
+      variant="note"
+      muted
+      tone={error ? 'danger' : undefined}
+      role={error ? 'alert' : undefined}
+      style={styles.message}
+    >
       {error || hint}
     </Text>
   );

@@ -23,7 +23,13 @@ export function StatusPill({ status }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: space.xs, maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.xs,
+    maxWidth: '100%',
+  },
   filled: { borderRadius: 14, paddingHorizontal: 10, paddingVertical: 3 },
   label: { fontWeight: '700', flexShrink: 1 },
 });

@@ -5,7 +5,14 @@ import { colours, tones } from '../../themes/theme';
 export function ProgressBar({ value, label, tone = 'info', style }) {
   const percent = Math.round(Math.min(1, value || 0) * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, style]}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, style]}
+    >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].main }]} />
     </View>
   );

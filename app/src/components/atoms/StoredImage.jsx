@@ -10,13 +10,26 @@ export function StoredImage({ url, openFile, alt = '', style, ...props }) {
   const { uri, error } = useOpenFile(url, openFile);
   if (!uri) {
     return (
-      <View style={[styles.missing, style]} {...(error && { role: 'img', 'aria-label': t('pictureUnavailable') })}>
+      <View
+        style={[styles.missing, style]}
+        {...(error && { role: 'img', 'aria-label': t('pictureUnavailable') })}
+      >
         {error && <Icon name="image-off-outline" />}
       </View>
     );
   }
   // expo-image's own caches are shared by every user of the device.
-  return <Image source={{ uri }} alt={alt} accessibilityLabel={alt} cachePolicy="none" recyclingKey={url} style={style} {...props} />;
+  return (
+    <Image
+      source={{ uri }}
+      alt={alt}
+      accessibilityLabel={alt}
+      cachePolicy="none"
+      recyclingKey={url}
+      style={style}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ missing: { alignItems: 'center', justifyContent: 'center' } });

@@ -7,7 +7,14 @@ export function ChipRow({ label, options, value, onChange, fill, disabled }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(({ value: option, ...chip }) => (
-        <Chip key={String(option)} {...chip} selected={option === value} disabled={disabled} onPress={() => onChange(option)} style={fill && styles.fill} />
+        <Chip
+          key={String(option)}
+          {...chip}
+          selected={option === value}
+          disabled={disabled}
+          onPress={() => onChange(option)}
+          style={fill && styles.fill}
+        />
       ))}
     </View>
   );

@@ -15,6 +15,14 @@ export function ConnectivityStrip({ message }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs, backgroundColor: colours.accent },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    backgroundColor: colours.accent,
+  },
   text: { flexShrink: 1, fontWeight: '700', color: colours.primaryDark },
 });

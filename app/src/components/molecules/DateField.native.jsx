@@ -23,7 +23,9 @@ export function DateField({ label, value, onChange, ...frame }) {
         <Touchable aria-label={label} style={styles.value} onPress={() => setPicking(!isPicking)}>
           <Text muted={!value}>{value ? formatDate(value) : t('notSet')}</Text>
         </Touchable>
-        {Boolean(value) && <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />}
+        {Boolean(value) && (
+          <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />
+        )}
       </View>
       {isPicking && (
         <DateTimePicker

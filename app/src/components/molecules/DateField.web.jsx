@@ -1,6 +1,11 @@
 import { OutlinedField, outlinedInputStyle } from './OutlinedField';
 
-const style = { ...outlinedInputStyle, boxSizing: 'border-box', width: '100%', fontFamily: 'Roboto, system-ui, sans-serif' };
+const style = {
+  ...outlinedInputStyle,
+  boxSizing: 'border-box',
+  width: '100%',
+  fontFamily: 'Roboto, system-ui, sans-serif',
+};
 
 /** `value` is YYYY-MM-DD, or `''`. */
 export function DateField({ label, value, onChange, ...frame }) {
@@ -8,7 +13,15 @@ export function DateField({ label, value, onChange, ...frame }) {
   const report = ({ target }) => onChange(target.validity.badInput ? 'incomplete' : target.value);
   return (
     <OutlinedField label={label} {...frame}>
-      <input type="date" aria-label={label} max="9999-12-31" value={value === 'incomplete' ? '' : (value ?? '')} onChange={report} onBlur={report} style={style} />
+      <input
+        type="date"
+        aria-label={label}
+        max="9999-12-31"
+        value={value === 'incomplete' ? '' : (value ?? '')}
+        onChange={report}
+        onBlur={report}
+        style={style}
+      />
     </OutlinedField>
   );
 }

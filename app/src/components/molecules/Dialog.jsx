@@ -9,7 +9,13 @@ import { ActionRow } from './ActionRow';
 export function Dialog({ title, onClose, actions, scrolls = true, children, style }) {
   const { t } = useTranslation();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.dialog, style]}>
@@ -34,8 +40,20 @@ export function Dialog({ title, onClose, actions, scrolls = true, children, styl
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colours.scrim },
-  dialog: { width: '92%', maxWidth: 560, maxHeight: '88%', borderRadius: sizes.radius, overflow: 'hidden', backgroundColor: colours.surface },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.scrim,
+  },
+  dialog: {
+    width: '92%',
+    maxWidth: 560,
+    maxHeight: '88%',
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    backgroundColor: colours.surface,
+  },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.xl },
   title: { flex: 1 },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingBottom: space.xl },

@@ -73,7 +73,15 @@ export function FormPassword(props) {
       onPress={() => setShown(!isShown)}
     />
   );
-  return <FormText secureTextEntry={!isShown} autoCapitalize="none" autoCorrect={false} right={toggle} {...props} />;
+  return (
+    <FormText
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      right={toggle}
+      {...props}
+    />
+  );
 }
 
 /** Why the last submit failed, where no one field is at fault. */
@@ -85,5 +93,13 @@ export function FormFailure() {
 export function SubmitButton(props) {
   const { t } = useTranslation();
   const { submitForm, isSubmitting } = useFormikContext();
-  return <Button label={t('save')} icon="content-save" loading={isSubmitting} onPress={submitForm} {...props} />;
+  return (
+    <Button
+      label={t('save')}
+      icon="content-save"
+      loading={isSubmitting}
+      onPress={submitForm}
+      {...props}
+    />
+  );
 }

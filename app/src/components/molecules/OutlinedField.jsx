@@ -29,7 +29,21 @@ export function OutlinedField({ label, error, hint, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  outline: { marginTop: 6, borderWidth: 1, borderColor: colours.outline, borderRadius: 8, backgroundColor: colours.surface },
+  outline: {
+    marginTop: 6,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: 8,
+    backgroundColor: colours.surface,
+  },
   invalid: { borderColor: tones.danger.strong },
-  label: { position: 'absolute', top: -8, left: 11, paddingHorizontal: space.xs, fontSize: 12, lineHeight: 14, backgroundColor: colours.surface },
+  label: {
+    position: 'absolute',
+    top: -8,
+    left: 11,
+    paddingHorizontal: space.xs,
+    fontSize: 12,
+    lineHeight: 14,
+    backgroundColor: colours.surface,
+  },
 });

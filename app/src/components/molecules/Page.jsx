@@ -5,7 +5,9 @@ import { sizes, space } from '../../themes/theme';
 export function Page({ narrow, children, ...props }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} {...props}>
-      <View style={[styles.page, { maxWidth: narrow ? sizes.formWidth : sizes.pageWidth }]}>{children}</View>
+      <View style={[styles.page, { maxWidth: narrow ? sizes.formWidth : sizes.pageWidth }]}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -23,12 +23,28 @@ export function SearchField({ label, value, onChange, style, ...props }) {
         onChangeText={onChange}
         style={[styles.input, { height: target }]}
       />
-      {Boolean(value) && <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />}
+      {Boolean(value) && (
+        <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, borderWidth: 1, borderColor: colours.outline, borderRadius: sizes.radius, backgroundColor: colours.surface },
-  input: { flex: 1, minWidth: 0, paddingHorizontal: space.sm, fontSize: type.body.fontSize, color: colours.text },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: sizes.radius,
+    backgroundColor: colours.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: space.sm,
+    fontSize: type.body.fontSize,
+    color: colours.text,
+  },
 });

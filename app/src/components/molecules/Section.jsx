@@ -26,15 +26,35 @@ export function Row({ label, value }) {
       <Text muted style={styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>{typeof value === 'object' ? value : <Text selectable>{value}</Text>}</View>
+      <View style={styles.value}>
+        {typeof value === 'object' ? value : <Text selectable>{value}</Text>}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { backgroundColor: colours.surface, borderRadius: sizes.radius, overflow: 'hidden', ...shadow },
-  band: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 10, backgroundColor: colours.primary },
-  title: { flex: 1, color: colours.onPrimary, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
+  section: {
+    backgroundColor: colours.surface,
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    ...shadow,
+  },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    backgroundColor: colours.primary,
+  },
+  title: {
+    flex: 1,
+    color: colours.onPrimary,
+    fontWeight: '700',
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
   content: { padding: space.lg, gap: space.md },
   row: { flexDirection: 'row', gap: space.md },
   label: { width: '34%', maxWidth: 170 },

@@ -16,7 +16,9 @@ export function SelectField({ label, options, value, onChange, placeholder, disa
         items={options}
         value={value ?? ''}
         // The picker also reports a value that it was given, such as '' while options load.
-        onValueChange={(chosen) => chosen !== (value ?? '') && options.length > 0 && onChange(chosen)}
+        onValueChange={(chosen) =>
+          chosen !== (value ?? '') && options.length > 0 && onChange(chosen)
+        }
         placeholder={{ label: placeholder ?? t('choose'), value: '', color: colours.textMuted }}
         disabled={disabled}
         useNativeAndroidPickerStyle={false}

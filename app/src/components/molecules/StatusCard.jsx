@@ -7,7 +7,20 @@ import { Touchable } from '../atoms/Touchable';
  * A list row. `lines` are muted text under the title, `marks` sit at the bottom left, and `media`
  * (a thumbnail) at the left. `leading` and `trailing` hold controls, outside the pressable area.
  */
-export function StatusCard({ tone = 'info', title, lines = [], pill, marks, date, media, leading, trailing, onPress, children, testID }) {
+export function StatusCard({
+  tone = 'info',
+  title,
+  lines = [],
+  pill,
+  marks,
+  date,
+  media,
+  leading,
+  trailing,
+  onPress,
+  children,
+  testID,
+}) {
   const Body = onPress ? Touchable : View;
   return (
     <View testID={testID} style={[styles.card, { backgroundColor: tones[tone].tint }]}>
@@ -44,14 +57,32 @@ export function StatusCard({ tone = 'info', title, lines = [], pill, marks, date
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', borderRadius: sizes.radius, overflow: 'hidden', ...shadow },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    ...shadow,
+  },
   stripe: { width: 8 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   trailing: { paddingRight: space.sm },
-  body: { flex: 1, flexDirection: 'row', gap: space.md, paddingVertical: space.md, paddingHorizontal: space.lg },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+  },
   text: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   title: { flex: 1 },
-  bottom: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md, marginTop: 'auto', paddingTop: 6 },
+  bottom: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.md,
+    marginTop: 'auto',
+    paddingTop: 6,
+  },
   marks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
 });

@@ -22,8 +22,17 @@ export function useConfirm() {
       onClose={answer(false)}
       actions={
         <>
-          <Button mode="outlined" label={asked.cancelLabel ?? t('cancel')} onPress={answer(false)} />
-          <Button label={asked.label} icon={asked.icon ?? 'check'} tone={asked.tone} onPress={answer(true)} />
+          <Button
+            mode="outlined"
+            label={asked.cancelLabel ?? t('cancel')}
+            onPress={answer(false)}
+          />
+          <Button
+            label={asked.label}
+            icon={asked.icon ?? 'check'}
+            tone={asked.tone}
+            onPress={answer(true)}
+          />
         </>
       }
     >

@@ -12,7 +12,16 @@ const idOf = (item) => item.id;
  * A query's rows, with its loading, error and `empty` states (EmptyState's props). `header` stays
  * in view above them. `items` replaces the query's own, and `grid` gives a wide window two columns.
  */
-export function CardList({ query, items, renderCard, empty, header, grid, onRefresh = query.refetch, ...props }) {
+export function CardList({
+  query,
+  items,
+  renderCard,
+  empty,
+  header,
+  grid,
+  onRefresh = query.refetch,
+  ...props
+}) {
   const { width } = useWindowDimensions();
   const [isRefreshing, setRefreshing] = useState(false);
   const refresh = async () => {
@@ -27,7 +36,9 @@ export function CardList({ query, items, renderCard, empty, header, grid, onRefr
           <FlashList
             data={items ?? data}
             keyExtractor={idOf}
-            renderItem={({ item, index }) => <View style={styles.cell}>{renderCard(item, index)}</View>}
+            renderItem={({ item, index }) => (
+              <View style={styles.cell}>{renderCard(item, index)}</View>
+            )}
             numColumns={grid && width >= sizes.wide ? 2 : 1}
             contentContainerStyle={styles.list}
             keyboardShouldPersistTaps="handled"
@@ -35,7 +46,9 @@ export function CardList({ query, items, renderCard, empty, header, grid, onRefr
             maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
             refreshing={isRefreshing}
             onRefresh={refresh}
-            onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+            onEndReached={() =>
+              query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()
+            }
             onEndReachedThreshold={2}
             ListEmptyComponent={<EmptyState {...empty} />}
             ListFooterComponent={query.hasNextPage ? <Loading /> : null}
@@ -50,7 +63,12 @@ export function CardList({ query, items, renderCard, empty, header, grid, onRefr
 
 const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', maxWidth: sizes.pageWidth, alignSelf: 'center' },
-  header: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+  header: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
   list: { padding: 10 },
   cell: { flexGrow: 1, padding: 6 },
 });

@@ -18,7 +18,11 @@ export class CrashBoundary extends Component {
   render() {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <EmptyState icon="alert-octagon-outline" title={i18n.t('crash.title')} message={i18n.t('crash.message')}>
+      <EmptyState
+        icon="alert-octagon-outline"
+        title={i18n.t('crash.title')}
+        message={i18n.t('crash.message')}
+      >
         <Button label={i18n.t('crash.reload')} icon="refresh" onPress={() => reloadAppAsync()} />
       </EmptyState>
     );

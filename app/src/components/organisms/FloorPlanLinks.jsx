@@ -27,7 +27,17 @@ export function FloorPlanLinks({ plans, marksOf, onOpen, emptyText }) {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm, borderWidth: 1, borderColor: colours.border, borderRadius: sizes.radius },
+  link: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colours.border,
+    borderRadius: sizes.radius,
+  },
   text: { flex: 1 },
   marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
 });

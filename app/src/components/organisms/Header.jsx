@@ -41,10 +41,23 @@ export function Header({ leading, title, subtitle, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, backgroundColor: colours.primary },
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    backgroundColor: colours.primary,
+  },
   titles: { flex: 1, paddingHorizontal: space.sm },
   title: { color: colours.onPrimary },
   subtitle: { color: colours.onPrimaryMuted, marginTop: -2 },
   badgeTarget: { height: sizes.header, justifyContent: 'center', paddingHorizontal: space.sm },
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.md, paddingVertical: 6, borderRadius: 18 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: 18,
+  },
 });

@@ -17,14 +17,23 @@ export function ProjectFacts({ project }) {
       </Section>
       <Section title={t('project.section')} icon="clipboard-text-outline">
         <Row label={t('project.status')} value={<StatusPill status={project.status} />} />
-        <Row label={t('project.progress')} value={t('project.finishedOfTotal', { replace: project })} />
-        <Row label={t('project.plannedDate')} value={formatDate(project.plannedDate) ?? t('notSet')} />
+        <Row
+          label={t('project.progress')}
+          value={t('project.finishedOfTotal', { replace: project })}
+        />
+        <Row
+          label={t('project.plannedDate')}
+          value={formatDate(project.plannedDate) ?? t('notSet')}
+        />
         <Row label={t('project.technician')} value={project.technicianName} />
         <Row label={t('project.completedAt')} value={formatDateTime(project.completedAt)} />
       </Section>
       <Section title={t('project.building')} icon="office-building">
         <Row label={t('project.name')} value={building.name} />
-        <Row label={t('project.address')} value={`${building.street}\n${building.postcode} ${building.city}`} />
+        <Row
+          label={t('project.address')}
+          value={`${building.street}\n${building.postcode} ${building.city}`}
+        />
         <Row label={t('project.client')} value={building.organisationName} />
       </Section>
     </>

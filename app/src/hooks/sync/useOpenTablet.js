@@ -19,7 +19,10 @@ export function useOpenTablet() {
   useEffect(() => {
     holdAppOffline();
     const opening = lastClosed.then(() => openTablet({ origin, user, labelCode, api }));
-    opening.then((tablet) => setOutcome({ tablet }), (error) => setOutcome({ error }));
+    opening.then(
+      (tablet) => setOutcome({ tablet }),
+      (error) => setOutcome({ error }),
+    );
     return () => {
       lastClosed = Promise.allSettled([opening.then((tablet) => tablet.close())]);
     };

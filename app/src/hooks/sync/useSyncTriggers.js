@@ -42,7 +42,10 @@ export function useSyncTriggers() {
 
   useEffect(() => {
     tablet.sync.start();
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && tablet.sync.now());
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && tablet.sync.now(),
+    );
     let wasConnected;
     const stopListening = NetInfo.addEventListener(({ isConnected }) => {
       if (wasConnected !== undefined && isConnected !== wasConnected) tablet.sync.now();
@@ -57,7 +60,10 @@ export function useSyncTriggers() {
   useEffect(() => {
     if (!isSending) return undefined;
     // A browser may refuse the wake lock, and the upload goes on without it.
-    const held = activateKeepAwakeAsync(AWAKE_TAG).then(() => true, () => false);
+    const held = activateKeepAwakeAsync(AWAKE_TAG).then(
+      () => true,
+      () => false,
+    );
     return () => {
       held.then((isHeld) => isHeld && deactivateKeepAwake(AWAKE_TAG));
     };

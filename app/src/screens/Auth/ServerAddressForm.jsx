@@ -16,7 +16,13 @@ export function ServerAddressForm() {
       initialValues={{ origin: '' }}
       onSubmit={({ origin }) => connect(origin)}
     >
-      <FormText name="origin" label={t('account.server')} inputMode="url" autoCapitalize="none" autoCorrect={false} />
+      <FormText
+        name="origin"
+        label={t('account.server')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
     </AuthForm>
   );
 }

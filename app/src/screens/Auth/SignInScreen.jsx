@@ -19,9 +19,16 @@ function CredentialsForm() {
         {t('account.forgotten')}
       </Text>
       {owners.map(({ userId, name, waiting }) => (
-        <Notice key={userId} tone="warning" icon="cloud-upload" message={t('account.workWaiting', { name, count: waiting })} />
+        <Notice
+          key={userId}
+          tone="warning"
+          icon="cloud-upload"
+          message={t('account.workWaiting', { name, count: waiting })}
+        />
       ))}
-      {canChooseServer && <Button mode="text" label={t('account.changeServer')} onPress={forgetServer} />}
+      {canChooseServer && (
+        <Button mode="text" label={t('account.changeServer')} onPress={forgetServer} />
+      )}
     </>
   );
   return (

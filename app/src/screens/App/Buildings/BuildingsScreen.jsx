@@ -1,0 +1,5 @@
+import { Screen } from '../../../navigation/Screen';
+
+export default function BuildingsScreen() {
+  return <Screen title="BuildingsScreen" />;
+}

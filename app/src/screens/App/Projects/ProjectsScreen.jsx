@@ -1,0 +1,5 @@
+import { Screen } from '../../../navigation/Screen';
+
+export default function ProjectsScreen() {
+  return <Screen title="ProjectsScreen" />;
+}
