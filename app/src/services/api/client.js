@@ -109,7 +109,7 @@ export function createApiClient({
     patch: withBody('patch'),
 
     /** `filePart` is a Blob in a browser and `{ uri, name, type }` on a tablet. */
-    async upload(path, fields, filePart, { onProgress, headers, ...options } = {}) {
+    async upload(path, fields, filePart, { onProgress, ...options } = {}) {
       await refreshIfExpiring();
       return request({
         replyMs: FILE_REPLY_MS,
@@ -117,8 +117,6 @@ export function createApiClient({
         method: 'post',
         url: `/api${path}`,
         data: toForm(fields, filePart),
-        // Left unset, axios declares a URL-encoded form, which Android refuses to send.
-        headers: { ...headers, 'content-type': 'multipart/form-data' },
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
       });
     },

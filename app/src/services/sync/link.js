@@ -1,0 +1,41 @@
+import { ApiError, OfflineError } from '../api/errors.js';
+
+const PROBE_EVERY_MS = 15_000;
+const PROBE_STALL_MS = 10_000;
+
+/** Whether the server can be reached, going by its own answers. */
+export function createLink({ api, status }, { run, onReconnect }) {
+  const probeTimer = run.timer(() => run.task(check));
+  let online = true;
+  let outages = 0;
+
+  async function isReachable() {
+    try {
+      await api.get('/health', undefined, { signal: run.signal, stallMs: PROBE_STALL_MS });
+      return true;
+    } catch (error) {
+      if (error instanceof OfflineError) return false;
+      // An error from the API is still an answer from it.
+      if (error instanceof ApiError) return true;
+      throw error;
+    }
+  }
+
+  const probe = run.repeatable(async () => {
+    const wasOnline = online;
+    // Counted from the start, so that a probe which hangs does not stretch the interval.
+    probeTimer.after(PROBE_EVERY_MS);
+    online = await isReachable();
+    status.set({ online });
+    if (online) probeTimer.cancel();
+    if (!online && wasOnline) outages += 1;
+    if (online && !wasOnline) onReconnect();
+  });
+
+  async function check() {
+    await probe();
+    return online;
+  }
+
+  return { check, isOnline: () => online, outages: () => outages };
+}

@@ -1,0 +1,115 @@
+import { DETAIL_FIELDS, PIN_FIELDS } from '@bmf/rules/entrySchemas';
+import { photoPath } from '@bmf/rules/entryStatus';
+import { touchedFields } from '@bmf/rules/merge';
+import { statusAfter } from '@bmf/rules/projectStatus';
+import { SLOTS } from '@bmf/rules/vocabulary';
+import { makeDue } from './queueActions.js';
+import { isCreate, itemsOf } from './queueItems.js';
+
+/** The server has gone back to a backup: remember what it had said, and pull from the start. */
+export async function beginRestore(tx) {
+  await tx.query(
+    'insert or ignore into copies_before_restore select id, server from entries where server is not null',
+  );
+  await tx.query('update entries set version = 0');
+  tx.setState({ cursor: '', restoring: true });
+}
+
+/** The copies from before, of the entries that the fresh pull brought otherwise or not at all. */
+async function changedCopies(tx) {
+  const rows = await tx.query(
+    `select old.server from copies_before_restore as old join entries using (id)
+     where not deleted and (version <> old.server ->> 'version'
+       or entries.server ->> 'updatedAt' <> old.server ->> 'updatedAt')`,
+  );
+  return rows.map((row) => JSON.parse(row.server));
+}
+
+/** This tablet's own acknowledged items that the server may lack. It ignores those that it has. */
+async function sentWorkInDoubt(tx, entryIds) {
+  const rows = await tx.query(
+    `select item, projects.server ->> 'status' as status
+     from sent_work join projects on projects.id = project_id
+     where entry_id is null or item ->> 'held' or item ->> 'kind' = 'delete'
+       or entry_id in (select value from json_each($entryIds))
+       or entry_id not in (select id from copies_before_restore)
+     order by seq`,
+    { entryIds: JSON.stringify(entryIds) },
+  );
+  return rows
+    .map(({ item, status }) => ({ item: JSON.parse(item), status }))
+    .filter(({ item, status }) => item.entryId || statusAfter(status, item.kind) !== status)
+    .map(({ item }) => item);
+}
+
+/** Other people's work that this tablet saw, in case no tablet of theirs holds it any more. */
+function inheritedWork(old, fresh, ownItems, newId) {
+  const about = { entryId: old.id, projectId: old.projectId, label: old.label, sendBegun: true };
+  const values = Object.fromEntries([...PIN_FIELDS, ...DETAIL_FIELDS].map((n) => [n, old[n]]));
+  const edit = (fields) => ({
+    ...about,
+    id: newId(),
+    kind: 'entry',
+    fields,
+    updatedAt: old.updatedAt,
+  });
+  const items = [];
+
+  if (!fresh && !ownItems.some(isCreate)) {
+    items.push(edit({ ...values, label: old.label, createdAt: old.createdAt }));
+  } else {
+    const ownEdits = ownItems.filter((item) => item.updatedAt <= old.updatedAt);
+    const expected = Object.assign({}, fresh, ...ownEdits.map((item) => item.fields));
+    const lacking = touchedFields(expected, values);
+    const isBehind = !fresh || fresh.updatedAt < old.updatedAt;
+    if (isBehind && Object.keys(lacking).length > 0) items.push(edit(lacking));
+  }
+
+  for (const slot of SLOTS) {
+    const photo = old[`${slot}Photo`];
+    if (!photo || ownItems.some((item) => item.id === photo.id)) continue;
+    const { id, attachedAt: updatedAt } = photo;
+    items.push({ ...about, id, kind: 'photo', photoId: id, slot, photo, updatedAt });
+  }
+  return items;
+}
+
+/** Leaves out the photos that the server shows, and those whose file has left the tablet. */
+async function withPhotosToOffer(tx, items, freshOf) {
+  const isInSlot = (item) => freshOf(item.entryId)?.[`${item.slot}Photo`]?.id === item.id;
+  const lacking = items.filter((item) => item.kind === 'photo' && !isInSlot(item));
+  const rows = await tx.query(
+    'select url from files where whole and url in (select value from json_each($urls))',
+    { urls: JSON.stringify(lacking.map((item) => photoPath(item.id))) },
+  );
+  const heldUrls = new Set(rows.map((row) => row.url));
+  const goneIds = new Set(lacking.map(({ id }) => id).filter((id) => !heldUrls.has(photoPath(id))));
+  return items.filter(
+    (item) => !goneIds.has(item.photoId) && !(item.kind === 'photo' && isInSlot(item)),
+  );
+}
+
+/** Once the fresh pull is complete, queues the work that the restored server lacks. */
+export async function offerAgain(tx, { newId }) {
+  const oldCopies = await changedCopies(tx);
+  const entryIds = oldCopies.map((entry) => entry.id);
+  const sent = await sentWorkInDoubt(tx, entryIds);
+  await tx.loadRows([...entryIds, ...sent.map((item) => item.entryId)]);
+  const freshOf = (id) => (tx.row(id)?.version > 0 ? tx.row(id).server : null);
+
+  const known = [...sent, ...tx.queue];
+  const projects = await tx.query("select id, server ->> 'title' as title from projects");
+  const titles = new Map(projects.map(({ id, title }) => [id, title]));
+  const inherited = oldCopies
+    .flatMap((old) => inheritedWork(old, freshOf(old.id), itemsOf(known, old.id), newId))
+    .map((item) => ({ ...item, projectTitle: titles.get(item.projectId) }));
+
+  // What was refused may only have lacked the work that now goes ahead of it.
+  makeDue(tx, tx.queue);
+  const waitingIds = new Set(tx.queue.map((item) => item.id));
+  const offers = await withPhotosToOffer(tx, [...sent, ...inherited], freshOf);
+  tx.enqueue(offers.filter((item) => !waitingIds.has(item.id)));
+  for (const id of entryIds) tx.putRow({ ...tx.row(id), server: freshOf(id) });
+  await tx.query('delete from copies_before_restore');
+  tx.setState({ restoring: false });
+}
