@@ -2,15 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/atoms/Button';
 import { Loading } from '../components/atoms/Loading';
 import { EmptyState } from '../components/molecules/EmptyState';
+import { Strip } from '../components/molecules/Strip';
+import { useAppHeldOffline } from '../hooks/sync/useAppHeldOffline';
 import { useOpenTablet } from '../hooks/sync/useOpenTablet';
+import { useSyncStatus } from '../hooks/sync/useSyncStatus';
 import { useSyncTriggers } from '../hooks/sync/useSyncTriggers';
+import { formatBytes } from '../utils/format';
 import { RepositoriesContext } from './AccountContext';
 import { useSession } from './SessionContext';
 import { TabletContext } from './TabletContext';
 
 function BackgroundWork() {
   useSyncTriggers();
+  useAppHeldOffline();
   return null;
+}
+
+function LowSpaceStrip() {
+  const { t } = useTranslation('work');
+  const free = useSyncStatus(({ storage }) => storage.low && formatBytes(storage.freeBytes));
+  return free ? <Strip icon="harddisk" message={t('storage.low', { free })} /> : null;
 }
 
 export default function TabletProvider({ children }) {
@@ -37,6 +48,7 @@ export default function TabletProvider({ children }) {
     <TabletContext value={tablet}>
       <RepositoriesContext value={tablet}>
         <BackgroundWork />
+        <LowSpaceStrip />
         {children}
       </RepositoriesContext>
     </TabletContext>

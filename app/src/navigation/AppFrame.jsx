@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon } from '../components/atoms/Icon';
-import { ConnectivityStrip } from '../components/molecules/ConnectivityStrip';
+import { Strip } from '../components/molecules/Strip';
 import { Toasts } from '../components/molecules/Toasts';
 import { AccountProvider, useIsOnline } from '../context/AccountContext';
 import { useSession } from '../context/SessionContext';
@@ -23,7 +23,10 @@ function SignedIn({ role }) {
   return (
     <>
       {!useIsOnline() && (
-        <ConnectivityStrip message={t(isTechnician ? 'offlineStripTechnician' : 'offlineStrip')} />
+        <Strip
+          icon="cloud-off-outline"
+          message={t(isTechnician ? 'offlineStripTechnician' : 'offlineStrip')}
+        />
       )}
       {isTechnician ? (
         <TabletProvider>

@@ -57,6 +57,7 @@ export const sizes = {
 };
 
 export const type = {
+  label: { fontSize: 32, lineHeight: 38, fontWeight: '800' },
   header: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   title: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },

@@ -16,6 +16,7 @@ function formatter(options) {
 /** For a calendar date, YYYY-MM-DD, which is the same day in every zone. */
 export const formatDate = formatter({ ...DAY, timeZone: 'UTC' });
 export const formatDateTime = formatter({ ...DAY, ...TIME });
+export const formatUtcDateTime = formatter({ ...DAY, ...TIME, timeZone: 'UTC' });
 export const formatTime = formatter({ ...TIME, second: '2-digit' });
 
 export const formatBytes = (bytes) =>

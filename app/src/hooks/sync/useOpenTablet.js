@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useApi } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
 import { openTablet } from '../../repositories/tabletRepository';
-import { holdAppOffline } from '../../services/offlineShell';
 
 // The next sign-in waits for the last one's database to close.
 let lastClosed = Promise.resolve();
@@ -17,7 +16,6 @@ export function useOpenTablet() {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    holdAppOffline();
     const opening = lastClosed.then(() => openTablet({ origin, user, labelCode, api }));
     opening.then(
       (tablet) => setOutcome({ tablet }),

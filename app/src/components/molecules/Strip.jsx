@@ -3,10 +3,11 @@ import { colours, space } from '../../themes/theme';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 
-export function ConnectivityStrip({ message }) {
+/** A line above every screen, for as long as something holds. */
+export function Strip({ icon, message }) {
   return (
     <View role="status" style={styles.strip}>
-      <Icon name="cloud-off-outline" size={18} color={colours.primaryDark} />
+      <Icon name={icon} size={18} color={colours.primaryDark} />
       <Text variant="note" style={styles.text}>
         {message}
       </Text>
