@@ -1,10 +1,9 @@
 import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
+import { reportCrash } from '../crash';
 import { createTablet } from '../sync/createTablet.js';
-import { readRegister, writeRecord } from './deviceRegister';
+import { writeRecord } from './deviceRegister';
 import { openStorage } from './openStorage';
-
-export { BrowserFullError, NewerFormatError, TabletInUseError } from './errors.js';
 
 const { SHA256 } = CryptoDigestAlgorithm;
 
@@ -22,9 +21,9 @@ let current = null;
 
 /**
  * Opens one user's work for one server, closing whichever was open: two queues on one database
- * would overwrite each other. `onError` hears of failures in the background.
+ * would overwrite each other.
  */
-export function openTablet({ origin, user, labelCode, api, onError }) {
+export function openTablet({ origin, user, labelCode, api }) {
   return inTurn(async () => {
     await current?.close();
     const database = await databaseName(origin, user.id);
@@ -34,7 +33,7 @@ export function openTablet({ origin, user, labelCode, api, onError }) {
       user,
       labelCode,
       api,
-      onError,
+      onError: reportCrash,
       newId: randomUUID,
       sha256,
       onWaiting(waiting) {
@@ -44,17 +43,4 @@ export function openTablet({ origin, user, labelCode, api, onError }) {
     });
     return current;
   });
-}
-
-/** Sends a technician's queue as held work through a planner's `api`. Gives `{ sent, left }`. */
-export async function handIn({ origin, userId, api, onProgress }) {
-  const { name } = readRegister().find(
-    (record) => record.origin === origin && record.userId === userId,
-  );
-  const tablet = await openTablet({ origin, user: { id: userId, name }, api });
-  try {
-    return await tablet.handIn(onProgress);
-  } finally {
-    await tablet.close();
-  }
 }

@@ -16,7 +16,7 @@ export function createEntryReads({ store, user }) {
       }),
 
     /** With `entryIds`, as an event gives them, only those pins; one that is absent has gone. */
-    pins: (projectId, entryIds) =>
+    pins: (projectId, { entryIds } = {}) =>
       store.read(async (query, queue) => {
         const [{ pins }] = entryIds
           ? await query(
