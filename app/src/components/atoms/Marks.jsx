@@ -23,7 +23,12 @@ export function Marks({ marks, widthPx, heightPx, contentFit = 'contain' }) {
   if (!marks?.length) return null;
   return (
     <View testID="marks" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${widthPx} ${heightPx}`} preserveAspectRatio={contentFit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet'}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${widthPx} ${heightPx}`}
+        preserveAspectRatio={contentFit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet'}
+      >
         {marks.map((stroke, index) => (
           <Stroke key={index} stroke={stroke} widthPx={widthPx} heightPx={heightPx} />
         ))}

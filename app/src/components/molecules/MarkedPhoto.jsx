@@ -4,7 +4,15 @@ import { Marks } from '../atoms/Marks';
 import { StoredImage } from '../atoms/StoredImage';
 
 /** A photo with `marks` over it. A `small` one fetches only the thumbnail. */
-export function MarkedPhoto({ photo, openFile, alt, marks = photo.marks, small, contentFit = 'contain', style }) {
+export function MarkedPhoto({
+  photo,
+  openFile,
+  alt,
+  marks = photo.marks,
+  small,
+  contentFit = 'contain',
+  style,
+}) {
   return (
     <View style={[styles.box, style]}>
       <StoredImage
@@ -15,7 +23,12 @@ export function MarkedPhoto({ photo, openFile, alt, marks = photo.marks, small, 
         allowDownscaling={Boolean(small)}
         style={StyleSheet.absoluteFill}
       />
-      <Marks marks={marks} widthPx={photo.widthPx} heightPx={photo.heightPx} contentFit={contentFit} />
+      <Marks
+        marks={marks}
+        widthPx={photo.widthPx}
+        heightPx={photo.heightPx}
+        contentFit={contentFit}
+      />
     </View>
   );
 }

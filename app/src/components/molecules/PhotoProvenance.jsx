@@ -13,7 +13,9 @@ export function PhotoProvenance({ photo }) {
   const lines = [
     t(photo.source === 'library' ? 'photo.fromLibrary' : 'photo.camera'),
     photo.addedByName && t('photo.addedBy', { name: photo.addedByName }),
-    photo.receivedAt ? t('photo.received', { time: formatDateTime(photo.receivedAt) }) : t('photo.notReceived'),
+    photo.receivedAt
+      ? t('photo.received', { time: formatDateTime(photo.receivedAt) })
+      : t('photo.notReceived'),
   ];
   return (
     <View>

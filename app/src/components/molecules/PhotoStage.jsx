@@ -1,18 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useLayoutSize } from '../../hooks/viewport/useLayoutSize';
 import { colours, space } from '../../themes/theme';
 import { IconButton } from '../atoms/IconButton';
 import { Text } from '../atoms/Text';
 
 /** The whole screen, dark, for one photo. `renderPhoto` gets the size that is left for it. */
-export function PhotoStage({ title, subtitle, onClose, renderPhoto, tools, children }) {
+export function PhotoStage({ title, subtitle, onClose, renderPhoto, children }) {
   const { t } = useTranslation();
-  const [room, setRoom] = useState(null);
+  const [room, onLayout] = useLayoutSize();
   return (
-    <Modal statusBarTranslucent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
       {/* A modal is a window of its own, with its own gestures and insets. */}
       <GestureHandlerRootView style={styles.stage}>
         <SafeAreaProvider>
@@ -26,12 +31,16 @@ export function PhotoStage({ title, subtitle, onClose, renderPhoto, tools, child
                   {subtitle}
                 </Text>
               </View>
-              <IconButton icon="close" label={t('close')} color={colours.onPrimary} onPress={onClose} />
+              <IconButton
+                icon="close"
+                label={t('close')}
+                color={colours.onPrimary}
+                onPress={onClose}
+              />
             </View>
-            <View testID="photo-room" style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-              {room?.height > 0 && renderPhoto(room)}
+            <View testID="photo-room" style={styles.room} onLayout={onLayout}>
+              {room && renderPhoto(room)}
             </View>
-            {tools}
             {children}
           </SafeAreaView>
         </SafeAreaProvider>

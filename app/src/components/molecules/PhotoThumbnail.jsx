@@ -9,14 +9,29 @@ export function PhotoThumbnail({ photo, openFile, size, alt, uploading }) {
   return (
     <View style={[styles.square, { width: size, height: size }]}>
       {photo ? (
-        <StoredImage url={thumbnailPath(photo.id)} openFile={openFile} alt={alt} contentFit="cover" style={StyleSheet.absoluteFill} />
+        <StoredImage
+          url={thumbnailPath(photo.id)}
+          openFile={openFile}
+          alt={alt}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
-        <Icon name={uploading ? 'cloud-upload-outline' : 'camera-outline'} color={colours.outline} />
+        <Icon
+          name={uploading ? 'cloud-upload-outline' : 'camera-outline'}
+          color={colours.outline}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  square: { alignItems: 'center', justifyContent: 'center', borderRadius: sizes.radius, overflow: 'hidden', backgroundColor: colours.background },
+  square: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    backgroundColor: colours.background,
+  },
 });

@@ -1,26 +1,29 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useBrowserInput } from '../../hooks/viewport/useBrowserInput';
 import { usePanZoom } from '../../hooks/viewport/usePanZoom';
 import { useViewport } from '../../hooks/viewport/useViewport';
-import { colours, sizes, space } from '../../themes/theme';
+import { space } from '../../themes/theme';
 import { fitView, layerTransform } from '../../utils/viewport';
-import { IconButton } from '../atoms/IconButton';
 import { MarkedPhoto } from './MarkedPhoto';
+import { ZoomButtons } from './ZoomButtons';
 
 const MOST_POINTS_PER_PIXEL = 3;
-const ZOOM_STEP = 2;
 const UNCOVERED = { right: 0, bottom: 0 };
 
 /** A photo that pans and zooms as a floor plan does, in a `room` of known size. */
 export function ZoomablePhoto({ room: { width, height }, photo, ...props }) {
-  const { t } = useTranslation('entry');
   const { widthPx, heightPx } = photo;
   const frame = useMemo(
-    () => ({ width, height, aspect: heightPx / widthPx, maxWidth: widthPx * MOST_POINTS_PER_PIXEL, covered: UNCOVERED }),
+    () => ({
+      width,
+      height,
+      aspect: heightPx / widthPx,
+      maxWidth: widthPx * MOST_POINTS_PER_PIXEL,
+      covered: UNCOVERED,
+    }),
     [width, height, widthPx, heightPx],
   );
   const viewport = useViewport(frame);
@@ -44,14 +47,9 @@ export function ZoomablePhoto({ room: { width, height }, photo, ...props }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
-        <IconButton icon="plus" label={t('photo.zoomIn')} onPress={() => viewport.zoomBy(ZOOM_STEP)} />
-        <IconButton icon="minus" label={t('photo.zoomOut')} onPress={() => viewport.zoomBy(1 / ZOOM_STEP)} />
-      </View>
+      <ZoomButtons viewport={viewport} style={styles.buttons} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { position: 'absolute', right: space.lg, bottom: space.lg, borderRadius: sizes.radius, backgroundColor: colours.surface },
-});
+const styles = StyleSheet.create({ buttons: { right: space.lg, bottom: space.lg } });

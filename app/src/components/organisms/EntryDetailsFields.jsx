@@ -1,7 +1,7 @@
 import { ELEMENTS, ENTRY_TYPES, FIRE_RATINGS } from '@bmf/rules/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../themes/theme';
+import { space, tones } from '../../themes/theme';
 import { Chip } from '../atoms/Chip';
 import { FieldMessage } from '../atoms/FieldMessage';
 import { Text } from '../atoms/Text';
@@ -9,6 +9,14 @@ import { ChipRow } from '../molecules/ChipRow';
 import { FormText, useFormField } from '../molecules/Form';
 
 const NOTHING_RECENT = { materials: [], products: [] };
+
+// The rating's field is too narrow for its message, which goes under the whole row.
+const INVALID_WITHOUT_MESSAGE = {
+  error: undefined,
+  'aria-invalid': true,
+  outlineColor: tones.danger.strong,
+  activeOutlineColor: tones.danger.strong,
+};
 
 /** A recent value with the typed text in it comes first. None is hidden, so the row stays put. */
 function likeliestFirst(values, typed) {
@@ -26,7 +34,14 @@ function Choice({ name, options, words, disabled }) {
       <Text variant="note" muted aria-hidden style={styles.caption}>
         {label}
       </Text>
-      <ChipRow fill label={label} options={options.map((option) => ({ value: option, label: t(`${words}.${option}`) }))} value={value} onChange={onChange} disabled={disabled} />
+      <ChipRow
+        fill
+        label={label}
+        options={options.map((option) => ({ value: option, label: t(`${words}.${option}`) }))}
+        value={value}
+        onChange={onChange}
+        disabled={disabled}
+      />
       <FieldMessage error={error} />
     </View>
   );
@@ -35,7 +50,16 @@ function Choice({ name, options, words, disabled }) {
 // The Return key only puts the keyboard away: the photos may be still to take.
 function DetailText({ name, disabled, ...props }) {
   const { t } = useTranslation();
-  return <FormText name={name} label={t(`field.${name}`)} editable={!disabled} autoComplete="off" onSubmitEditing={undefined} {...props} />;
+  return (
+    <FormText
+      name={name}
+      label={t(`field.${name}`)}
+      editable={!disabled}
+      autoComplete="off"
+      onSubmitEditing={undefined}
+      {...props}
+    />
+  );
 }
 
 function Rating({ disabled }) {
@@ -44,9 +68,23 @@ function Rating({ disabled }) {
   return (
     <View>
       <View style={styles.rating}>
-        <DetailText name="fireRatingMin" inputMode="numeric" selectTextOnFocus disabled={disabled} error={Boolean(error)} style={styles.ratingField} />
+        <DetailText
+          name="fireRatingMin"
+          inputMode="numeric"
+          selectTextOnFocus
+          disabled={disabled}
+          {...(error && INVALID_WITHOUT_MESSAGE)}
+          style={styles.ratingField}
+        />
         <View style={styles.ratingButtons}>
-          <ChipRow fill label={t('ratingButtons')} options={FIRE_RATINGS.map((minutes) => ({ value: minutes, label: String(minutes) }))} value={Number(value)} onChange={onChange} disabled={disabled} />
+          <ChipRow
+            fill
+            label={t('ratingButtons')}
+            options={FIRE_RATINGS.map((minutes) => ({ value: minutes, label: String(minutes) }))}
+            value={Number(value)}
+            onChange={onChange}
+            disabled={disabled}
+          />
         </View>
       </View>
       <FieldMessage error={error} />
@@ -60,9 +98,22 @@ function RecentValues({ name, values }) {
   const others = likeliestFirst(values, value ?? '').filter((recent) => recent !== value);
   if (others.length === 0) return null;
   return (
-    <ScrollView horizontal role="group" aria-label={t('recent', { field: t(`field.${name}`) })} keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.recent}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('recent', { field: t(`field.${name}`) })}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.recent}
+    >
       {others.map((recent) => (
-        <Chip key={recent} role="button" icon="history" label={recent} onPress={() => onChange(recent)} />
+        <Chip
+          key={recent}
+          role="button"
+          icon="history"
+          label={recent}
+          onPress={() => onChange(recent)}
+        />
       ))}
     </ScrollView>
   );

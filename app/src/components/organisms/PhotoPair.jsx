@@ -30,13 +30,30 @@ function Side({ slot, photo, isUploading, aspectRatio, showsMarks, openFile, onV
       <Text variant="title">{words.slot}</Text>
       {photo ? (
         <>
-          <Touchable aria-label={t('photo.view', words)} onPress={onView} style={[styles.frame, { aspectRatio }]}>
-            <MarkedPhoto photo={photo} marks={showsMarks ? photo.marks : []} openFile={openFile} alt={t('photo.name', words)} style={StyleSheet.absoluteFill} />
+          <Touchable
+            aria-label={t('photo.view', words)}
+            onPress={onView}
+            style={[styles.frame, { aspectRatio }]}
+          >
+            <MarkedPhoto
+              photo={photo}
+              marks={showsMarks ? photo.marks : []}
+              openFile={openFile}
+              alt={t('photo.name', words)}
+              style={StyleSheet.absoluteFill}
+            />
             <View style={styles.expand}>
               <Icon name="arrow-expand" size={20} color={colours.onPrimary} />
             </View>
           </Touchable>
-          {isUploading && <Pill quiet tone="warning" icon="cloud-upload-outline" label={t('photo.newerUploading')} />}
+          {isUploading && (
+            <Pill
+              quiet
+              tone="warning"
+              icon="cloud-upload-outline"
+              label={t('photo.newerUploading')}
+            />
+          )}
           <PhotoProvenance photo={photo} />
         </>
       ) : (
@@ -59,7 +76,9 @@ export function PhotoPair({ entry, openFile }) {
   const photos = SLOTS.map((slot) => entry[`${slot}Photo`]);
   return (
     <View style={styles.pair}>
-      {afterPredatesBefore(entry) && <Notice tone="warning" message={t('photo.afterPredatesBefore')} />}
+      {afterPredatesBefore(entry) && (
+        <Notice tone="warning" message={t('photo.afterPredatesBefore')} />
+      )}
       <View style={styles.sides}>
         {SLOTS.map((slot, index) => (
           <Side
@@ -74,8 +93,21 @@ export function PhotoPair({ entry, openFile }) {
           />
         ))}
       </View>
-      <MarksToggle photos={photos} shown={showsMarks} onChange={setShowsMarks} style={styles.toggle} />
-      {viewed && <PhotoViewer entry={entry} slot={viewed} openFile={openFile} marksShown={showsMarks} onClose={() => setViewed(null)} />}
+      <MarksToggle
+        photos={photos}
+        shown={showsMarks}
+        onChange={setShowsMarks}
+        style={styles.toggle}
+      />
+      {viewed && (
+        <PhotoViewer
+          entry={entry}
+          slot={viewed}
+          openFile={openFile}
+          marksShown={showsMarks}
+          onClose={() => setViewed(null)}
+        />
+      )}
     </View>
   );
 }
@@ -84,8 +116,22 @@ const styles = StyleSheet.create({
   pair: { gap: space.md },
   sides: { flexDirection: 'row', gap: space.md },
   side: { flex: 1, gap: space.sm },
-  frame: { alignItems: 'center', justifyContent: 'center', gap: space.xs, borderRadius: sizes.radius, overflow: 'hidden', backgroundColor: colours.background },
-  expand: { position: 'absolute', right: space.sm, bottom: space.sm, padding: space.xs, borderRadius: sizes.radius, backgroundColor: colours.scrim },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    backgroundColor: colours.background,
+  },
+  expand: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    padding: space.xs,
+    borderRadius: sizes.radius,
+    backgroundColor: colours.scrim,
+  },
   absence: { textAlign: 'center', paddingHorizontal: space.sm },
   toggle: { alignSelf: 'flex-start' },
 });

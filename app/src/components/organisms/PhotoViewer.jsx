@@ -35,16 +35,26 @@ export function PhotoViewer({ entry, slot: firstSlot, openFile, marksShown = tru
           alt={name}
         />
       )}
-      tools={
-        <View style={styles.tools}>
-          <ChipRow label={t('photo.which')} options={filled.map((value) => ({ value, label: t(`slot.${value}`) }))} value={slot} onChange={setSlot} />
-          <MarksToggle photos={[photo]} shown={showsMarks} onChange={setShowsMarks} />
-        </View>
-      }
-    />
+    >
+      <View style={styles.tools}>
+        <ChipRow
+          label={t('photo.which')}
+          options={filled.map((value) => ({ value, label: t(`slot.${value}`) }))}
+          value={slot}
+          onChange={setSlot}
+        />
+        <MarksToggle photos={[photo]} shown={showsMarks} onChange={setShowsMarks} />
+      </View>
+    </PhotoStage>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', justifyContent: 'center', gap: space.md, padding: space.md, backgroundColor: colours.surface },
+  tools: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.md,
+    backgroundColor: colours.surface,
+  },
 });

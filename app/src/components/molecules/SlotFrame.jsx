@@ -1,0 +1,107 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colours, sizes, space, tones } from '../../themes/theme';
+import { Icon } from '../atoms/Icon';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+import { MarkedPhoto } from './MarkedPhoto';
+
+const LOOKS = {
+  ready: { ground: colours.primary, ink: colours.onPrimary },
+  idle: { ground: colours.background, ink: colours.textMuted },
+  denied: { ground: tones.warning.tint, ink: tones.warning.strong, edge: tones.warning.main },
+  failed: { ground: tones.danger.tint, ink: tones.danger.strong, edge: tones.danger.main },
+};
+
+function Tag({ slot }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="strong" style={styles.tag}>
+      {t(`slot.${slot}`)}
+    </Text>
+  );
+}
+
+/** A slot without a picture: one large button, or a disabled one without `onPress`. */
+export function EmptyFrame({ slot, look, icon, text, label, onPress }) {
+  const { t } = useTranslation();
+  const { ground, ink, edge = ground } = LOOKS[look];
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={!onPress}
+      onPress={onPress}
+      style={[styles.frame, styles.empty, { backgroundColor: ground, borderColor: edge }]}
+    >
+      <Icon name={icon} size={36} color={ink} />
+      <Text variant="title" style={{ color: ink }}>
+        {t(`slot.${slot}`)}
+      </Text>
+      <Text variant="note" style={[styles.text, { color: ink }]}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The picture as the camera gave it, while it is resized. */
+export function ResizingFrame({ slot, previewUri }) {
+  const { t } = useTranslation('entry');
+  return (
+    <View style={[styles.frame, styles.picture]}>
+      {previewUri && (
+        <Image
+          source={{ uri: previewUri }}
+          alt=""
+          cachePolicy="none"
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <ActivityIndicator
+        size="large"
+        color={colours.onPrimary}
+        aria-label={t('photo.resizing')}
+        style={styles.spinner}
+      />
+      <Tag slot={slot} />
+    </View>
+  );
+}
+
+export function PhotoFrame({ slot, photo, openFile, label, onPress }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.frame, styles.picture]}>
+      <MarkedPhoto small photo={photo} openFile={openFile} style={StyleSheet.absoluteFill} />
+      <Tag slot={slot} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It grows with its neighbour, so that the tools below stay in line.
+  frame: {
+    flexGrow: 1,
+    minHeight: 144,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+  },
+  empty: { padding: space.sm, borderWidth: 1 },
+  picture: { backgroundColor: colours.text },
+  text: { textAlign: 'center' },
+  spinner: { padding: space.sm, borderRadius: sizes.gloveTarget, backgroundColor: colours.scrim },
+  tag: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderTopRightRadius: sizes.radius,
+    overflow: 'hidden',
+    color: colours.onPrimary,
+    backgroundColor: colours.primary,
+  },
+});
