@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { isLoopback, readServerAddress } from '#rules/serverAddress';
@@ -39,7 +40,17 @@ function readPublicUrl(text) {
   if (!text) return undefined;
   const { origin, error } = readServerAddress(text);
   if (error) throw new Error(`PUBLIC_URL: ${error}.`);
+  if (/[^/]\/[^/]/.test(text)) {
+    throw new Error('PUBLIC_URL cannot have a path: the app needs a host name of its own.');
+  }
   return origin;
+}
+
+function readTrustProxy(text) {
+  if (text?.split(',').some((address) => !isIP(address.trim().replace(/\/\d+$/, '')))) {
+    throw new Error(`TRUST_PROXY must be the proxy's IP address or range, not "${text}".`);
+  }
+  return text;
 }
 
 function readSentryDsn(dsn) {
@@ -71,7 +82,7 @@ export function readSettings(environment) {
     dataDir: path.resolve(env.DATA_DIR ?? 'data'),
     databaseUrl: readDatabaseUrl(env.DATABASE_URL),
     tls: readTls(env.TLS_CERT, env.TLS_KEY),
-    trustProxy: env.TRUST_PROXY,
+    trustProxy: readTrustProxy(env.TRUST_PROXY),
     publicUrl: readPublicUrl(env.PUBLIC_URL),
     timeZone: readTimeZone(env.TIME_ZONE),
     setupToken: env.SETUP_TOKEN ?? randomBytes(24).toString('base64url'),

@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 export const SETUP_TOKEN = 'set-up-token-for-tests';
 export const BMF = [process.execPath, path.resolve(import.meta.dirname, '../../bin/bmf.js')];
@@ -50,4 +51,23 @@ export async function startServer({ env = {}, command = [...BMF, 'serve'] } = {}
   const url = await Promise.race([listening, closed.then(() => null)]);
   if (!url) throw new Error(`The server exited with ${await stop()}:\n${output}`);
   return { url, dataDir, pid: child.pid, output: () => output, stop };
+}
+
+/** Runs a `bmf` command to its end. Gives its `exitCode` and all its `output`. */
+export function runBmf(args, env, [program, ...start] = BMF) {
+  return new Promise((resolve) => {
+    execFile(program, [...start, ...args], { env: bmfEnvironment(env) }, (error, out, errors) =>
+      resolve({ exitCode: error ? error.code : 0, output: out + errors }),
+    );
+  });
+}
+
+/** Writes a self-signed certificate for 127.0.0.1, and gives the settings that name it. */
+export async function makeCertificate(folder) {
+  const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) => path.join(folder, name));
+  await promisify(execFile)('openssl', [
+    ...['req', '-x509', '-newkey', 'rsa:2048', '-nodes', '-days', '2', '-subj', '/CN=bmf test'],
+    ...['-addext', 'subjectAltName=IP:127.0.0.1', '-out', TLS_CERT, '-keyout', TLS_KEY],
+  ]);
+  return { TLS_CERT, TLS_KEY };
 }
