@@ -2,8 +2,7 @@ import { createApp } from './app.js';
 import { ownUrl, refusePlainHttp } from './settings.js';
 import { openStore } from './store.js';
 import { requireTls } from './web/requireTls.js';
-import { secureReplies } from './web/secureReplies.js';
-import { serveWebApp } from './web/serveWebApp.js';
+import { webApp } from './web/webApp.js';
 
 // Longer than the slowest honest request, a plan's render, goes without a byte.
 const SILENT_CONNECTION_MS = 10 * 60_000;
@@ -41,9 +40,8 @@ export async function serve(givenSettings) {
   }
 
   try {
-    await secureReplies(app, settings);
-    if (settings.trustProxy) requireTls(app);
-    await serveWebApp(app);
+    if (settings.tls || settings.trustProxy) requireTls(app);
+    app.register(webApp);
     await app.listen({ host: settings.host, port: settings.port });
   } catch (error) {
     await close();

@@ -6,8 +6,7 @@ import https from 'node:https';
 import { test } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
 import { requireTls } from '../../web/requireTls.js';
-import { secureReplies } from '../../web/secureReplies.js';
-import { serveWebApp } from '../../web/serveWebApp.js';
+import { webApp } from '../../web/webApp.js';
 import { startApp } from '../support/index.js';
 import { makeCertificate, runBmf, workshop } from './support.js';
 
@@ -22,10 +21,9 @@ async function startWeb(t, settings = {}) {
   await writeFile(folder(`web${SCRIPT}.br`), brotliCompressSync('the script'));
   const { app, close } = await startApp({
     settings,
-    async prepare(unready) {
-      await secureReplies(unready, settings);
+    prepare(unready) {
       if (settings.trustProxy) requireTls(unready);
-      await serveWebApp(unready, folder('web'));
+      unready.register(webApp, { root: folder('web') });
     },
   });
   t.after(close);

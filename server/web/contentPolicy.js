@@ -1,10 +1,8 @@
-import helmet from '@fastify/helmet';
-
 const SELF = "'self'";
 const NONE = "'none'";
-const YEAR_SECONDS = 365 * 24 * 60 * 60;
 
-const contentPolicy = (sentryDsn) => ({
+/** The web app's content security policy. Its tokens lie in the browser's storage. */
+export const contentPolicy = ({ sentryDsn }) => ({
   defaultSrc: [NONE],
   // SQLite and the picture decoders are WebAssembly. No JavaScript is inline or evaluated.
   scriptSrc: [SELF, "'wasm-unsafe-eval'"],
@@ -19,15 +17,3 @@ const contentPolicy = (sentryDsn) => ({
   formAction: [SELF],
   frameAncestors: [NONE],
 });
-
-export async function secureReplies(app, { tls, trustProxy, sentryDsn }) {
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(sentryDsn) },
-    strictTransportSecurity: Boolean(tls || trustProxy) && {
-      maxAge: YEAR_SECONDS,
-      // The firm's other hosts are not this server's to bind.
-      includeSubDomains: false,
-    },
-    xFrameOptions: { action: 'deny' },
-  });
-}
