@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
 import { createSecureContext } from 'node:tls';
-import { isLoopback, readServerAddress } from '#rules/serverAddress';
+import { isLoopback, serverAddressSchema } from '#rules/serverAddress';
+
+const isServerAddress = (origin) => serverAddressSchema.isValidSync({ origin });
 
 function readPort(text = '8080') {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65535) {
@@ -38,12 +40,13 @@ function readTls(certFile, keyFile) {
 
 function readPublicUrl(text) {
   if (!text) return undefined;
-  const { origin, error } = readServerAddress(text);
-  if (error) throw new Error(`PUBLIC_URL: ${error}.`);
+  if (!isServerAddress(text)) {
+    throw new Error(`PUBLIC_URL must look like https://field.example.com, not "${text}".`);
+  }
   if (/[^/]\/[^/]/.test(text)) {
     throw new Error('PUBLIC_URL cannot have a path: the app needs a host name of its own.');
   }
-  return origin;
+  return serverAddressSchema.cast({ origin: text }).origin;
 }
 
 function readTrustProxy(text) {
@@ -55,11 +58,7 @@ function readTrustProxy(text) {
 
 function readSentryDsn(dsn) {
   if (!dsn) return undefined;
-  if (
-    !URL.canParse(dsn) ||
-    !new URL(dsn).username ||
-    readServerAddress(new URL(dsn).origin).error
-  ) {
+  if (!URL.canParse(dsn) || !new URL(dsn).username || !isServerAddress(new URL(dsn).origin)) {
     throw new Error('SENTRY_DSN must look like https://KEY@HOST/PROJECT.');
   }
   return dsn;
