@@ -29,12 +29,23 @@ const CATALOGUE = {
   entry_not_finished: [409, 'Only a finished entry can be sent back'],
   held_work_settled: [409, 'Someone has already decided otherwise on this held work'],
   held_work_incomplete: [409, 'Accept the earlier work on this entry too, or discard this'],
+  plan_has_entries: [409, 'This plan has entries, so it cannot be deleted'],
+  revision_superseded: [409, 'A later drawing has already replaced this one'],
   cursor_reset: [409, 'This cursor is not from the present database. Pull everything again'],
 
   too_large: [413, 'The request is too large'],
+  picture_too_large: [413, `A picture can be at most ${LIMITS.picturePixels / 1e6} megapixels`],
+  render_too_slow: [413, `The file took more than ${LIMITS.pdfRenderMs / 1000} seconds to draw`],
+  render_too_heavy: [413, 'The file needs more memory to draw than the server has'],
 
   invalid: [422, 'Check the marked fields'],
   unreadable_request: [422, 'The request could not be read'],
+  not_a_picture: [422, 'The file is not a picture. Use JPEG, PNG, WebP, TIFF or HEIC'],
+  not_pdf_or_picture: [422, 'The file is not a PDF or a JPEG, PNG, WebP, TIFF or HEIC picture'],
+  picture_damaged: [422, 'The picture is damaged or cut short'],
+  picture_has_pages: [422, 'The TIFF has several pages. Save it as a PDF, so that none is lost'],
+  pdf_damaged: [422, 'The PDF is damaged or cut short. Export it again'],
+  pdf_password: [422, 'The PDF is password-protected. Upload a copy without the password'],
 
   earlier_change_refused: [424, 'Not tried, because an earlier change to this entry was refused'],
 

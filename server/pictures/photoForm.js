@@ -45,7 +45,6 @@ function sizeIfInForm({ segments, scanBytes, ending }) {
  * metadata. One that is already in form comes back as the same Buffer, and is never decoded.
  */
 export async function toPhotoForm(buffer) {
-  if (buffer.length === 0) throw refusal('file_empty');
   if (startsAsJpeg(buffer)) {
     const jpeg = readJpegSegments(buffer);
     if (jpeg.ending === 'cut') throw refusal('picture_damaged');
