@@ -18,9 +18,10 @@ export const textKey = (column) => ({
   accepts: (value) => typeof value === 'string' && !value.includes('\0'),
 });
 
+/** For a bigint column. */
 export const numberKey = (column) => ({
   expression: toExpression(column),
-  accepts: (value) => Number.isInteger(value) && Math.abs(value) < 2 ** 31,
+  accepts: (value) => Number.isSafeInteger(value),
 });
 
 /** Sorts text without regard to case. */

@@ -156,11 +156,11 @@ const COLUMNS = {
     pinNeedsCheck: maybe('boolean'),
     beforePhotoId: maybe('text'),
     afterPhotoId: maybe('text'),
-    version: 'integer',
+    version: 'bigint',
     stamps: 'text',
     record: maybe('text'),
   },
-  history: { entryId: ['text', refersTo('entries')], version: 'integer', record: 'text' },
+  history: { entryId: ['text', refersTo('entries')], version: 'bigint', record: 'text' },
   // A held photo may come before its entry does.
   photos: {
     id,
