@@ -1,4 +1,6 @@
+import { createWriteStream } from 'node:fs';
 import { finished } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { LIMITS, MEGABYTE } from '#rules/limits';
 import { valid } from './input.js';
 import { Problem, invalid, tooLarge } from './problems.js';
@@ -46,7 +48,17 @@ export function discardBody(request) {
   });
 }
 
-async function readParts(request, { maxBytes, what }) {
+async function readFile(part, saveTo) {
+  if (!saveTo) {
+    const bytes = await part.toBuffer();
+    return { bytes, size: bytes.length };
+  }
+  const saved = createWriteStream(saveTo, { mode: 0o600 });
+  await pipeline(part.file, saved);
+  return { size: saved.bytesWritten };
+}
+
+async function readParts(request, { maxBytes, what, saveTo }) {
   const fields = {};
   let file;
   try {
@@ -57,10 +69,11 @@ async function readParts(request, { maxBytes, what }) {
       }
       // The parser would read an oversized file to its end before saying so.
       part.file.on('limit', () => part.file.destroy(tooLarge(what, maxBytes)));
-      file = { name: part.fieldname, filename: part.filename, bytes: await part.toBuffer() };
+      file = { name: part.fieldname, filename: part.filename, ...(await readFile(part, saveTo)) };
     }
   } catch (error) {
-    if (error instanceof Problem) throw error;
+    // A failed write is the server's fault, and a full disk must be named as one.
+    if (error instanceof Problem || ['open', 'write'].includes(error.syscall)) throw error;
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge(what, maxBytes);
     throw unreadable('The upload was cut short, or is not a form with one file');
   }
@@ -68,15 +81,15 @@ async function readParts(request, { maxBytes, what }) {
 }
 
 /**
- * Reads a multipart body: its `fields`, checked by `schema`, and the `bytes` of its file.
- * `what` names the file in the answer to one over `maxBytes`, as in "A photo".
+ * Reads a multipart body: its `fields`, checked by `schema`, and the `bytes` of its file, unless
+ * that goes to the path `saveTo`. `what` names the file in the answer to one over `maxBytes`, as in "A photo".
  */
-export async function readUpload(request, { schema, maxBytes, what }) {
+export async function readUpload(request, { schema, maxBytes, what, saveTo }) {
   if (!request.isMultipart()) throw invalid({ file: 'Send the file as multipart/form-data' });
   if (declaresMoreThan(request, maxBytes)) throw tooLarge(what, maxBytes);
-  const { fields, file } = await readParts(request, { maxBytes, what });
+  const { fields, file } = await readParts(request, { maxBytes, what, saveTo });
   const checked = schema ? valid(schema, fields) : {};
   if (file?.name !== 'file') throw invalid({ file: 'Choose a file' });
-  if (file.bytes.length === 0) throw invalid({ file: 'The file is empty' });
+  if (file.size === 0) throw invalid({ file: 'The file is empty' });
   return { fields: checked, bytes: file.bytes, filename: file.filename };
 }

@@ -86,7 +86,9 @@ export async function readProject(db, caller, id, today) {
   return { ...project, assignments: await assignmentsOf(db, id) };
 }
 
+// Years of done work come after what is still to do.
 const BY_DATE = [
+  textKey(sql`case when ${sql.ref('status')} = 'done' then 'done' else '' end`),
   textKey(sql`coalesce(${sql.ref('plannedDate')}, '9999-99-99')`),
   textKey('projects.createdAt'),
   textKey('projects.id'),
