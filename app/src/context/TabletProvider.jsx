@@ -3,6 +3,7 @@ import { Button } from '../components/atoms/Button';
 import { Loading } from '../components/atoms/Loading';
 import { EmptyState } from '../components/molecules/EmptyState';
 import { Strip } from '../components/molecules/Strip';
+import { useRecoverPhotos } from '../hooks/entries/useRecoverPhotos';
 import { useAppHeldOffline } from '../hooks/sync/useAppHeldOffline';
 import { useOpenTablet } from '../hooks/sync/useOpenTablet';
 import { useSyncStatus } from '../hooks/sync/useSyncStatus';
@@ -14,6 +15,7 @@ import { TabletContext } from './TabletContext';
 
 function BackgroundWork() {
   useSyncTriggers();
+  useRecoverPhotos();
   useAppHeldOffline();
   return null;
 }

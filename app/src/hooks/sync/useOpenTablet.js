@@ -3,9 +3,6 @@ import { useApi } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
 import { openTablet } from '../../repositories/tabletRepository';
 
-// The next sign-in waits for the last one's database to close.
-let lastClosed = Promise.resolve();
-
 /** Keeps the signed-in technician's database open. */
 export function useOpenTablet() {
   const api = useApi();
@@ -16,13 +13,14 @@ export function useOpenTablet() {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const opening = lastClosed.then(() => openTablet({ origin, user, labelCode, api }));
+    const opening = openTablet({ origin, user, labelCode, api });
     opening.then(
       (tablet) => setOutcome({ tablet }),
       (error) => setOutcome({ error }),
     );
     return () => {
-      lastClosed = Promise.allSettled([opening.then((tablet) => tablet.close())]);
+      // A failure to open is already on screen.
+      Promise.allSettled([opening.then((tablet) => tablet.close())]);
     };
   }, [origin, user, labelCode, api, attempt]);
 

@@ -55,10 +55,10 @@ export default function SyncStatusScreen({ navigation }) {
   const failedFirst =
     query.data && [...query.data].sort((a, b) => Number(b.failed) - Number(a.failed));
 
-  async function askToDiscard(id, item) {
+  async function askToDiscard({ id, isNewEntry }, item) {
     const question = {
       title: t('sheet.discardTitle'),
-      message: t('sheet.discardMessage', { item }),
+      message: t(isNewEntry ? 'sheet.discardEntryMessage' : 'sheet.discardMessage', { item }),
     };
     if (await confirm({ ...question, label: t('discard'), icon: 'delete', tone: 'danger' }))
       await discard(id);
@@ -88,7 +88,7 @@ export default function SyncStatusScreen({ navigation }) {
               onOpen={() =>
                 navigation.popTo('FloorPlan', { projectId: item.projectId, entryId: item.entryId })
               }
-              onDiscard={(title) => askToDiscard(item.id, title)}
+              onDiscard={(title) => askToDiscard(item, title)}
             />
           )}
         />
