@@ -97,7 +97,7 @@ test('with a certificate it serves HTTPS with HSTS, and no plain HTTP', async (t
   const { url } = await start({ ...tls, DATA_DIR: folder('data') });
   for (const [route, status] of [
     ['health', 200],
-    ['projects', 401],
+    ['users', 401],
   ]) {
     const request = https.get(`${url}/api/${route}`, { ca: await readFile(tls.TLS_CERT) });
     const [reply] = await once(request, 'response');
