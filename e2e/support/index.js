@@ -9,6 +9,7 @@ export * from './browser.js';
 export * from './files.js';
 export * from './firm.js';
 export * from './page.js';
+export * from './plan.js';
 export * from './server.js';
 export * from './touch.js';
 

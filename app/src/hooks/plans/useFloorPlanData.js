@@ -1,19 +1,14 @@
 import { useMemo } from 'react';
 import { useUser } from '../../context/SessionContext';
-import { useUnsavedDrafts } from '../entries/useUnsavedDrafts';
 import { useProject } from '../projects/useProject';
 import { usePins } from './usePins';
 import { usePlanMemory } from './usePlanMemory';
 
-const NO_DRAFTS = [];
-
 /** Everything that the plan needs before it can open in the right place, as one query. */
-export function useFloorPlanData(projectId) {
+export function useFloorPlanData(projectId, drafts) {
   const { role } = useUser();
   const queries = [useProject(projectId), usePins(projectId), usePlanMemory(projectId)];
   const [project, allPins, memory] = queries.map((query) => query.data);
-  const unsaved = useUnsavedDrafts(projectId);
-  const drafts = role === 'technician' ? unsaved : NO_DRAFTS;
 
   // Only a planner can act on a pin that needs checking.
   const pins = useMemo(

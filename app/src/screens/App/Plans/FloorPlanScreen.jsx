@@ -2,14 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { QueryState } from '../../../components/molecules/QueryState';
 import { HeaderButton } from '../../../components/organisms/Header';
+import { useTablet } from '../../../context/TabletContext';
+import { useUnsavedDrafts } from '../../../hooks/entries/useUnsavedDrafts';
 import { useFloorPlanData } from '../../../hooks/plans/useFloorPlanData';
 import { Screen } from '../../../navigation/Screen';
 import { PlanWorkspace } from './PlanWorkspace';
 
-export default function FloorPlanScreen({ route, navigation }) {
+const NO_DRAFTS = [];
+
+function FloorPlan({ route, navigation, drafts }) {
   const { t } = useTranslation();
   const { projectId, ...arrival } = route.params;
-  const query = useFloorPlanData(projectId);
+  const query = useFloorPlanData(projectId, drafts);
   const project = query.data?.project;
   const logbook = (
     <HeaderButton
@@ -34,5 +38,17 @@ export default function FloorPlanScreen({ route, navigation }) {
         }
       </QueryState>
     </Screen>
+  );
+}
+
+function FloorPlanWithDrafts(props) {
+  return <FloorPlan {...props} drafts={useUnsavedDrafts(props.route.params.projectId)} />;
+}
+
+export default function FloorPlanScreen(props) {
+  return useTablet() ? (
+    <FloorPlanWithDrafts {...props} />
+  ) : (
+    <FloorPlan {...props} drafts={NO_DRAFTS} />
   );
 }

@@ -1,0 +1,8 @@
+import { useRepositories } from '../../context/AccountContext';
+import { useLiveQuery } from '../useLiveQuery';
+
+/** One entry, for any role. */
+export function useEntry(entryId) {
+  const { entries } = useRepositories();
+  return useLiveQuery(['entries', entryId], () => entries.get(entryId));
+}
