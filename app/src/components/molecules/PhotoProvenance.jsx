@@ -11,7 +11,7 @@ const grouped = (hash) => hash.match(/.{8}/g).join(' ');
 export function PhotoProvenance({ photo }) {
   const { t } = useTranslation('entry');
   const lines = [
-    t(photo.source === 'library' ? 'photo.fromLibrary' : 'photo.camera'),
+    photo.source && t(photo.source === 'library' ? 'photo.fromLibrary' : 'photo.camera'),
     photo.addedByName && t('photo.addedBy', { name: photo.addedByName }),
     photo.receivedAt
       ? t('photo.received', { time: formatDateTime(photo.receivedAt) })

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../../themes/theme';
 import { formatCaptureTime } from '../../utils/photoTime';
 import { ChipRow } from '../molecules/ChipRow';
+import { MarkedPhoto } from '../molecules/MarkedPhoto';
 import { MarksToggle } from '../molecules/MarksToggle';
 import { PhotoStage } from '../molecules/PhotoStage';
-import { ZoomablePhoto } from '../molecules/ZoomablePhoto';
+import { Zoomable } from '../molecules/Zoomable';
 
 /** The photos of `entry`, full screen, starting with `slot`. Open while it is mounted. */
 export function PhotoViewer({ entry, slot: firstSlot, openFile, marksShown = true, onClose }) {
@@ -25,15 +26,21 @@ export function PhotoViewer({ entry, slot: firstSlot, openFile, marksShown = tru
       subtitle={t('photo.taken', { time: formatCaptureTime(photo) })}
       onClose={onClose}
       renderPhoto={(room) => (
-        <ZoomablePhoto
+        <Zoomable
           // Photos of one size share the zoom, so that the same detail can be compared.
           key={`${photo.widthPx}x${photo.heightPx}`}
           room={room}
-          photo={photo}
-          marks={showsMarks ? photo.marks : []}
-          openFile={openFile}
-          alt={name}
-        />
+          widthPx={photo.widthPx}
+          heightPx={photo.heightPx}
+        >
+          <MarkedPhoto
+            photo={photo}
+            marks={showsMarks ? photo.marks : []}
+            openFile={openFile}
+            alt={name}
+            style={StyleSheet.absoluteFill}
+          />
+        </Zoomable>
       )}
     >
       <View style={styles.tools}>

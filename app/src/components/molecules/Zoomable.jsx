@@ -7,15 +7,13 @@ import { usePanZoom } from '../../hooks/viewport/usePanZoom';
 import { useViewport } from '../../hooks/viewport/useViewport';
 import { space } from '../../themes/theme';
 import { fitView, layerTransform } from '../../utils/viewport';
-import { MarkedPhoto } from './MarkedPhoto';
 import { ZoomButtons } from './ZoomButtons';
 
 const MOST_POINTS_PER_PIXEL = 3;
 const UNCOVERED = { right: 0, bottom: 0 };
 
-/** A photo that pans and zooms as a floor plan does, in a `room` of known size. */
-export function ZoomablePhoto({ room: { width, height }, photo, ...props }) {
-  const { widthPx, heightPx } = photo;
+/** A picture that pans and zooms in `room` as a floor plan does. `children` fill its box. */
+export function Zoomable({ room: { width, height }, widthPx, heightPx, children }) {
   const frame = useMemo(
     () => ({
       width,
@@ -42,9 +40,7 @@ export function ZoomablePhoto({ room: { width, height }, photo, ...props }) {
     <>
       <GestureDetector gesture={Gesture.Race(doubleTap, drag)}>
         <View ref={windowRef} collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[layer, placed]}>
-            <MarkedPhoto photo={photo} {...props} style={layer} />
-          </Animated.View>
+          <Animated.View style={[layer, placed]}>{children}</Animated.View>
         </View>
       </GestureDetector>
       <ZoomButtons viewport={viewport} style={styles.buttons} />
