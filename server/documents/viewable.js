@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { PLAN_FORM } from '#rules/limits';
+import { contentOf } from '../files/withUpload.js';
 import { measurePicture } from '../pictures/decode.js';
 import { refusal } from '../pictures/refusals.js';
 import { toJpeg } from '../pictures/toJpeg.js';
@@ -36,5 +37,5 @@ export async function viewableDocument({ path, kind }) {
   }
   if (kind === 'pdf') await refuseCutShortPdf(path);
   else await toJpeg({ source: path, kind, ...TRIAL });
-  return { format: FORMATS[kind], content: createReadStream(path) };
+  return { format: FORMATS[kind], content: contentOf(path) };
 }

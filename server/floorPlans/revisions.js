@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { write } from '../database/write.js';
 import { recordFile } from '../files/originals.js';
 import { storing } from '../files/storing.js';
+import { contentOf } from '../files/withUpload.js';
 import { Problem } from '../http/problems.js';
 import { renderPlan } from './renderPlan.js';
 
@@ -18,7 +18,7 @@ const keysOf = (revision) => [
 
 async function storeDrawing(put, upload, { base, detail, pageCount }) {
   const prefix = `plans/${randomUUID()}`;
-  const original = await put(`${prefix}.${upload.kind}`, createReadStream(upload.path));
+  const original = await put(`${prefix}.${upload.kind}`, contentOf(upload.path));
   const image = await put(`${prefix}-base.webp`, base.content);
   const tiles = [];
   for (const [index, { content, ...area }] of (detail?.tiles ?? []).entries()) {

@@ -29,6 +29,7 @@ const CATALOGUE = {
   entry_not_finished: [409, 'Only a finished entry can be sent back'],
   held_work_settled: [409, 'Someone has already decided otherwise on this held work'],
   held_work_incomplete: [409, 'Accept the earlier work on this entry too, or discard this'],
+  draft_has_no_report: [409, 'Clients never see a draft, so its report cannot be filed'],
   plan_has_entries: [409, 'This plan has entries, so it cannot be deleted'],
   revision_superseded: [409, 'A later drawing has already replaced this one'],
   cursor_reset: [409, 'This cursor is not from the present database. Pull everything again'],
