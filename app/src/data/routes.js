@@ -172,7 +172,9 @@ const ROUTES = [
 
   {
     name: 'SignIn',
-    path: '*',
+    path: '',
+    // Any other address waits here, and opens after signing in.
+    alias: ['*'],
     roles: ['nobody'],
     load: () => import('../screens/Auth/SignInScreen'),
   },

@@ -34,11 +34,7 @@ export function RootNavigator() {
       theme={theme}
       linking={linking}
       documentTitle={{ formatter }}
-      initialState={
-        opensAtHome
-          ? { routes: [user ? { name: 'Home' } : { name: 'SignIn', path: '/' }] }
-          : undefined
-      }
+      initialState={opensAtHome ? { routes: [{ name: user ? 'Home' : 'SignIn' }] } : undefined}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {user && (

@@ -1,7 +1,9 @@
 import { createURL } from 'expo-linking';
 
 const addressesOf = (routes) =>
-  Object.fromEntries(routes.map(({ name, path, tabs }) => [name, { path, screens: tabs }]));
+  Object.fromEntries(
+    routes.map(({ name, path, alias, tabs }) => [name, { path, alias, screens: tabs }]),
+  );
 
 /** The web addresses and deep links of one role's routes. Back from a deep link leads home. */
 export function linkingFor({ sections, screens }) {

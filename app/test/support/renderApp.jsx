@@ -57,6 +57,8 @@ beforeAll(async () => {
 afterAll(() => sites.disconnect());
 
 beforeEach(async () => {
+  // The database and the server answer in their own time, so no act() can hold every update.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   network.isCut = false;
   require('expo-sqlite').reset();
   require('expo-file-system').reset();

@@ -29,7 +29,8 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: space.xs,
     maxWidth: '100%',
+    paddingVertical: 3,
   },
-  filled: { borderRadius: 14, paddingHorizontal: 10, paddingVertical: 3 },
+  filled: { borderRadius: 14, paddingHorizontal: 10 },
   label: { fontWeight: '700', flexShrink: 1 },
 });
