@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { projectGroupStyles as styles } from '../../styles/projectsStyles';
+import { formatDate } from '../../utils/format';
+import { isAssignable } from '../../utils/projectGroups';
+import { Text } from '../atoms/Text';
+import { Tick } from '../atoms/Tick';
+
+function titleOf({ kind, value, name }, t) {
+  if (kind === 'technician') return name;
+  if (kind === 'day') return `${dayjs(value).format('dddd')}, ${formatDate(value)}`;
+  if (kind === 'month') return dayjs(value).format('MMMM YYYY');
+  return t(`projects.group.${kind}`);
+}
+
+/** `onSelect(projects, isSelected)` ticks or unticks the whole group. */
+export function ProjectGroupHeading({ group, selectedIds, onSelect }) {
+  const { t } = useTranslation('office');
+  const title = titleOf(group, t);
+  const projects = group.projects.filter(isAssignable);
+  const ticked = projects.filter(({ id }) => selectedIds.has(id)).length;
+  const isWhole = ticked === projects.length;
+  return (
+    <View style={styles.group}>
+      <View style={styles.tick}>
+        {projects.length > 0 && (
+          <Tick
+            label={t('projects.selectGroup', { title })}
+            checked={isWhole || (ticked > 0 && 'mixed')}
+            onPress={() => onSelect(projects, !isWhole)}
+          />
+        )}
+      </View>
+      <Text
+        variant="strong"
+        role="heading"
+        aria-level={2}
+        numberOfLines={1}
+        tone={group.kind === 'late' ? 'danger' : undefined}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
