@@ -5,6 +5,9 @@ import { findReceipt, keepReceipt, standingOn } from '../sync/senders.js';
 import { applyChange } from './applyChange.js';
 import { liveRecord, loadEntry } from './store.js';
 
+// A tablet compares the version with that of a pull, which may have brought the entry restored.
+const tombstoneOf = ({ deletedAt, version }) => deletedAt && { deleted: true, version };
+
 /** How this change was acknowledged before, if it was. A photo's own row is its receipt. */
 async function findRepeat(tx, { kind, entryId, changeId, slot, photo }) {
   if (kind !== 'photo') return findReceipt(tx, entryId, changeId);
@@ -33,7 +36,7 @@ function checkPlannerMayChange(project, entry) {
 
 /**
  * Takes a change to an entry from a tablet or a planner: acknowledges a repeat, holds what comes
- * too late and applies the rest. Gives `{ held, repeat, deleted, record }`, the last only to a
+ * too late and applies the rest. Gives `{ held, repeat, tombstone, record }`, the last only to a
  * caller who may read it.
  */
 export async function submitChange(tx, sender, change) {
@@ -43,7 +46,7 @@ export async function submitChange(tx, sender, change) {
   const projectId = entry.projectId ?? earlierHeld?.projectId ?? change.projectId;
   const { project, standing, mayRead } = await standingOn(tx, projectId, sender);
   const stateOf = (present) => ({
-    deleted: Boolean(present.deletedAt) && (mayRead || change.kind === 'delete'),
+    tombstone: (mayRead || change.kind === 'delete') && tombstoneOf(present),
     record: mayRead ? liveRecord(present) : null,
   });
 
@@ -66,8 +69,8 @@ export async function submitChange(tx, sender, change) {
 
 /** The `{ status, body }` that acknowledges any change to an entry but a photo. */
 export async function answerChange(tx, sender, change) {
-  const { held, deleted, record } = await submitChange(tx, sender, change);
+  const { held, tombstone, record } = await submitChange(tx, sender, change);
   const echo = { id: change.entryId, changeId: change.changeId };
   if (held) return { status: 202, body: { held, ...echo } };
-  return { status: 200, body: { ...record, ...echo, ...(deleted && { deleted }) } };
+  return { status: 200, body: { ...record, ...echo, ...tombstone } };
 }

@@ -79,7 +79,7 @@ export async function takePhoto(request, reply) {
   // Each upload has a file of its own, so a repeat can never overwrite the first.
   const key = `photos/${app.now().slice(0, 10)}/${randomUUID()}.jpg`;
   const upload = { file: { key, sha256: photo.sha256, bytes: bytes.length }, receivedSha256 };
-  const { held, repeat, deleted, record } = await storeThenSubmit(app, key, bytes, (tx) => {
+  const { held, repeat, tombstone, record } = await storeThenSubmit(app, key, bytes, (tx) => {
     const { updatedAt, receivedAt } = stamped(fields.updatedAt, app.now());
     const provenance = { addedBy: sender.author.id, addedByName: sender.author.name, receivedAt };
     return submitChange(tx, sender, {
@@ -99,6 +99,6 @@ export async function takePhoto(request, reply) {
   return {
     ...echo,
     ...(record && { url: photoPath(photo.id), entry: record }),
-    ...(deleted && { deleted }),
+    ...tombstone,
   };
 }
