@@ -1,16 +1,13 @@
-import NetInfo from '@react-native-community/netinfo';
 import { useQueryClient } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useTablet } from '../../context/TabletContext';
+import { onSignalChange } from '../../services/signal/onSignalChange';
 import { useSyncStatus } from './useSyncStatus';
 
 const AWAKE_TAG = 'uploading';
 const REFRESH_AT_MOST_EVERY_MS = 300;
-
-// By default netinfo probes a third party's host. It is only a hint here, so it probes nothing.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Redraws what a change touched: at once, and no more than a few times a second in a backlog. */
 function refreshOnChange(tablet, queryClient) {
@@ -46,11 +43,7 @@ export function useSyncTriggers() {
       'change',
       (state) => state === 'active' && tablet.sync.now(),
     );
-    let wasConnected;
-    const stopListening = NetInfo.addEventListener(({ isConnected }) => {
-      if (wasConnected !== undefined && isConnected !== wasConnected) tablet.sync.now();
-      wasConnected = isConnected;
-    });
+    const stopListening = onSignalChange(tablet.sync.now);
     return () => {
       foreground.remove();
       stopListening();
