@@ -16,12 +16,14 @@ const toExpression = (column) => (typeof column === 'string' ? sql.ref(column) :
 export const textKey = (column) => ({
   expression: toExpression(column),
   accepts: (value) => typeof value === 'string' && !value.includes('\0'),
+  bind: sql.val,
 });
 
-/** For a bigint column. */
 export const numberKey = (column) => ({
   expression: toExpression(column),
-  accepts: (value) => Number.isSafeInteger(value),
+  accepts: Number.isSafeInteger,
+  // PostgreSQL would fail on a value too large for the column's own type.
+  bind: (value) => sql`cast(${value} as bigint)`,
 });
 
 /** Sorts text without regard to case. */
@@ -37,7 +39,7 @@ function readPosition(after, keys) {
   }
   const fits = Array.isArray(values) && values.length === keys.length;
   if (!fits || !keys.every((key, index) => key.accepts(values[index]))) throw refusal();
-  return values;
+  return values.map((value, index) => keys[index].bind(value));
 }
 
 /**
