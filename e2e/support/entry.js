@@ -2,7 +2,7 @@
 import { expect } from '@playwright/test';
 import { photoFile } from './files.js';
 import { signIn } from './page.js';
-import { longPress, pointIn } from './touch.js';
+import { placePin, planAddress, planBox } from './plan.js';
 
 export const entryForm = (page) => page.getByTestId('entry-form');
 
@@ -12,20 +12,15 @@ export const formButton = (page, name) =>
 export const formField = (page, name) => entryForm(page).getByRole('textbox', { name });
 
 /** Signs the site's technician in at its plan, with the form of `entry` open if one is given. */
-export async function openPlanAs(page, { technician, project }, entry) {
-  await signIn(
-    page,
-    technician,
-    `/projects/${project.id}/plan${entry ? `?entryId=${entry.id}` : ''}`,
-  );
-  await expect(
-    entry ? entryForm(page).getByText(entry.label) : page.getByTestId('plan-canvas'),
-  ).toBeVisible();
+export async function openPlanAs(page, site, entry) {
+  await signIn(page, site.technician, planAddress(site, entry && { entryId: entry.id }));
+  await planBox(page);
+  if (entry) await expect(entryForm(page).getByText(entry.label)).toBeVisible();
 }
 
-/** Long-presses at these fractions of the plan's window, and waits for the new entry's form. */
+/** Long-presses at these fractions of the plan, and waits for the new entry's form. */
 export async function startEntry(page, x = 0.3, y = 0.3) {
-  await longPress(page, await pointIn(page.getByTestId('plan-canvas'), x, y));
+  await placePin(page, { x, y });
   await expect(entryForm(page).getByText('New entry')).toBeVisible();
 }
 
