@@ -9,9 +9,9 @@ import { MarkedPhoto } from './MarkedPhoto';
 
 const LOOKS = {
   ready: { ground: colours.primary, ink: colours.onPrimary },
-  idle: { ground: colours.background, ink: colours.textMuted },
-  denied: { ground: tones.warning.tint, ink: tones.warning.strong, edge: tones.warning.main },
-  failed: { ground: tones.danger.tint, ink: tones.danger.strong, edge: tones.danger.main },
+  idle: { ground: colours.border, ink: colours.textMuted },
+  denied: { ground: tones.warning.tint, ink: tones.warning.strong },
+  failed: { ground: tones.danger.tint, ink: tones.danger.strong },
 };
 
 function Tag({ slot }) {
@@ -24,23 +24,23 @@ function Tag({ slot }) {
 }
 
 /** A slot without a picture: one large button, or a disabled one without `onPress`. */
-export function EmptyFrame({ slot, look, icon, text, label, onPress }) {
-  const { t } = useTranslation();
-  const { ground, ink, edge = ground } = LOOKS[look];
+export function EmptyFrame({ look, icon, title, message, onPress }) {
+  const { ground, ink } = LOOKS[look];
   return (
     <Touchable
-      aria-label={label}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.frame, styles.empty, { backgroundColor: ground, borderColor: edge }]}
+      style={[styles.frame, styles.empty, { backgroundColor: ground }]}
     >
       <Icon name={icon} size={36} color={ink} />
-      <Text variant="title" style={{ color: ink }}>
-        {t(`slot.${slot}`)}
+      <Text variant="strong" style={[styles.text, { color: ink }]}>
+        {title}
       </Text>
-      <Text variant="note" style={[styles.text, { color: ink }]}>
-        {text}
-      </Text>
+      {Boolean(message) && (
+        <Text variant="note" style={[styles.text, { color: ink }]}>
+          {message}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -83,13 +83,11 @@ const styles = StyleSheet.create({
   // It grows with its neighbour, so that the tools below stay in line.
   frame: {
     flexGrow: 1,
-    minHeight: 144,
+    minHeight: 136,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: sizes.radius,
-    overflow: 'hidden',
   },
-  empty: { padding: space.sm, borderWidth: 1 },
+  empty: { gap: space.xs, padding: space.sm },
   picture: { backgroundColor: colours.text },
   text: { textAlign: 'center' },
   spinner: { padding: space.sm, borderRadius: sizes.gloveTarget, backgroundColor: colours.scrim },

@@ -1,4 +1,7 @@
+import { DETAIL_FIELDS } from '@bmf/rules/entrySchemas';
 import { ELEMENTS, ENTRY_TYPES, FIRE_RATINGS } from '@bmf/rules/vocabulary';
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space, tones } from '../../themes/theme';
@@ -47,15 +50,27 @@ function Choice({ name, options, words, disabled }) {
   );
 }
 
-// The Return key only puts the keyboard away: the photos may be still to take.
 function DetailText({ name, disabled, ...props }) {
   const { t } = useTranslation();
+  const { errors, submitCount, isSubmitting } = useFormikContext();
+  const input = useRef(null);
+
+  // The field that stopped a save may be scrolled away, and focusing brings it back.
+  const focusIfAtFault = useEffectEvent(() => {
+    if (DETAIL_FIELDS.find((field) => errors[field]) === name) input.current.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusIfAtFault();
+  }, [submitCount, isSubmitting]);
+
   return (
     <FormText
       name={name}
       label={t(`field.${name}`)}
       editable={!disabled}
       autoComplete="off"
+      ref={input}
+      // Return only puts the keyboard away: the photos may be still to take.
       onSubmitEditing={undefined}
       {...props}
     />
@@ -126,8 +141,16 @@ export function EntryDetailsFields({ recent = NOTHING_RECENT, disabled }) {
       <Choice name="type" options={ENTRY_TYPES} words="entryType" disabled={disabled} />
       <Choice name="element" options={ELEMENTS} words="element" disabled={disabled} />
       <Rating disabled={disabled} />
-      <DetailText name="sizeMm" inputMode="numeric" selectTextOnFocus disabled={disabled} />
-      <DetailText name="material" disabled={disabled} />
+      <View style={styles.pair}>
+        <DetailText
+          name="sizeMm"
+          inputMode="numeric"
+          selectTextOnFocus
+          disabled={disabled}
+          style={styles.size}
+        />
+        <DetailText name="material" disabled={disabled} style={styles.material} />
+      </View>
       {!disabled && <RecentValues name="material" values={recent.materials} />}
       <DetailText name="product" autoCorrect={false} disabled={disabled} />
       {!disabled && <RecentValues name="product" values={recent.products} />}
@@ -140,7 +163,11 @@ const styles = StyleSheet.create({
   fields: { gap: space.md },
   caption: { marginBottom: space.xs, marginLeft: space.xs },
   rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
-  ratingField: { flexGrow: 1, flexBasis: 128, minWidth: 0 },
-  ratingButtons: { flexGrow: 1, flexBasis: 248 },
+  ratingField: { flexGrow: 1, width: 128 },
+  // The buttons take the spare room, and wrap below the field on a phone.
+  ratingButtons: { flexGrow: 100, flexBasis: 248 },
+  pair: { flexDirection: 'row', gap: space.sm },
+  size: { width: 128 },
+  material: { flex: 1 },
   recent: { gap: space.sm },
 });

@@ -80,11 +80,13 @@ export function MarkupEditor({ photo, title, openFile, failure, onSave, onClose 
     >
       {Boolean(trouble) && <Notice tone="danger" message={trouble} style={styles.trouble} />}
       <ActionRow>
-        <Pens colour={colour} onChange={setColour} />
-        <View style={[styles.group, styles.history]}>
-          <IconButton icon="undo" label={t('marks.undo')} disabled={!undo} onPress={undo} />
-          <IconButton icon="redo" label={t('marks.redo')} disabled={!redo} onPress={redo} />
-          <IconButton icon="eraser" label={t('marks.clear')} disabled={!clear} onPress={clear} />
+        <View style={styles.tools}>
+          <Pens colour={colour} onChange={setColour} />
+          <View style={styles.group}>
+            <IconButton icon="undo" label={t('marks.undo')} disabled={!undo} onPress={undo} />
+            <IconButton icon="redo" label={t('marks.redo')} disabled={!redo} onPress={redo} />
+            <IconButton icon="eraser" label={t('marks.clear')} disabled={!clear} onPress={clear} />
+          </View>
         </View>
         <Button label={t('marks.save')} icon="content-save" loading={isSaving} onPress={save} />
       </ActionRow>
@@ -95,7 +97,13 @@ export function MarkupEditor({ photo, title, openFile, failure, onSave, onClose 
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
-  history: { flexGrow: 1, justifyContent: 'center' },
+  tools: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    maxWidth: '100%',
+  },
   pen: {
     width: sizes.gloveTarget,
     height: sizes.gloveTarget,

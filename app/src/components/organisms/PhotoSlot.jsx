@@ -25,20 +25,20 @@ function Tool({ icon, text, label, disabled, onPress }) {
 function Frame({ slot, photo, capture, isLocked, isCameraDenied, readOnly, openFile, on }) {
   const { t } = useTranslation('entry');
   const words = { slot: t(`slot.${slot}`) };
-  const take = t('photo.take', words);
-  if (capture?.step === 'resizing')
+  if (capture?.step === 'resizing') {
     return <ResizingFrame slot={slot} previewUri={capture.previewUri} />;
-  if (capture?.step === 'failed')
+  }
+  if (capture?.step === 'failed') {
     return (
       <EmptyFrame
-        slot={slot}
         look="failed"
         icon="alert-circle"
-        text={t('photo.failed')}
+        title={t('photo.failed', words)}
         onPress={on.retry}
       />
     );
-  if (photo)
+  }
+  if (photo) {
     return (
       <PhotoFrame
         slot={slot}
@@ -48,39 +48,26 @@ function Frame({ slot, photo, capture, isLocked, isCameraDenied, readOnly, openF
         onPress={on.view}
       />
     );
-  if (readOnly)
-    return (
-      <EmptyFrame slot={slot} look="idle" icon="camera-outline" text={t('photo.missing', words)} />
-    );
-  if (isLocked)
-    return (
-      <EmptyFrame
-        slot={slot}
-        look="idle"
-        icon="lock-outline"
-        text={t('photo.locked')}
-        label={take}
-      />
-    );
-  if (isCameraDenied)
+  }
+  if (readOnly) {
+    return <EmptyFrame look="idle" icon="camera-outline" title={t('photo.missing', words)} />;
+  }
+  if (isLocked) {
+    return <EmptyFrame look="idle" icon="lock-outline" title={t('photo.take', words)} />;
+  }
+  if (isCameraDenied) {
     return (
       <EmptyFrame
-        slot={slot}
         look="denied"
         icon="camera-off-outline"
-        text={t('camera.denied')}
+        title={t('photo.name', words)}
+        message={t('camera.denied')}
         onPress={on.settings}
       />
     );
+  }
   return (
-    <EmptyFrame
-      slot={slot}
-      look="ready"
-      icon="camera"
-      text={t('photo.takeShort')}
-      label={take}
-      onPress={on.camera}
-    />
+    <EmptyFrame look="ready" icon="camera" title={t('photo.take', words)} onPress={on.camera} />
   );
 }
 
@@ -95,7 +82,14 @@ function Tools({ slot, photo, capture, isLocked, isCameraDenied, on }) {
       </>
     );
   }
-  const disabled = isLocked || capture?.step === 'resizing';
+  if (isLocked) {
+    return (
+      <Text variant="note" muted style={styles.why}>
+        {t('photo.locked')}
+      </Text>
+    );
+  }
+  const disabled = capture?.step === 'resizing';
   return (
     <>
       {photo && (
@@ -155,14 +149,19 @@ export function PhotoSlot(props) {
 }
 
 const styles = StyleSheet.create({
-  slot: { flex: 1 },
-  tools: { flexDirection: 'row' },
+  slot: {
+    flex: 1,
+    borderRadius: sizes.radius,
+    overflow: 'hidden',
+    backgroundColor: colours.background,
+  },
+  tools: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.gloveTarget },
+  why: { flex: 1, textAlign: 'center' },
   tool: {
     flex: 1,
     minHeight: sizes.gloveTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: space.xs,
   },
   toolText: { color: colours.primary },
   disabled: { opacity: 0.35 },

@@ -46,7 +46,7 @@ function Details({ draft, view, entryId, readOnly }) {
   return <EntryDetailsFields recent={recent} disabled={readOnly} />;
 }
 
-export function EntryForm({ draft, project, entryId, onClose, onMovePin }) {
+export function EntryForm({ draft, project, entryId, isWide, onClose, onMovePin }) {
   const { t } = useTranslation('entry');
   const { files } = useRepositories();
   const { confirm, confirmation } = useConfirm();
@@ -83,6 +83,7 @@ export function EntryForm({ draft, project, entryId, onClose, onMovePin }) {
     onClose();
   }
 
+  const notices = <OfficeNotices view={view} readOnly={readOnly} />;
   return (
     <Form
       schema={entryDetailsSchema}
@@ -98,12 +99,20 @@ export function EntryForm({ draft, project, entryId, onClose, onMovePin }) {
           openFile={files.open}
           onClose={close}
         />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View style={styles.column}>
-            <OfficeNotices view={view} readOnly={readOnly} />
-            <EntryPhotos draft={draft} view={view} readOnly={readOnly} openFile={files.open} />
-          </View>
-          <View style={styles.column}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+        >
+          {!isWide && notices}
+          <EntryPhotos
+            draft={draft}
+            view={view}
+            readOnly={readOnly}
+            openFile={files.open}
+            style={isWide ? styles.wideSlots : styles.slots}
+          />
+          <View style={[styles.details, isWide && styles.wideDetails]}>
+            {isWide && notices}
             <Details draft={draft} view={view} entryId={entryId} readOnly={readOnly} />
             {!canDelete && !readOnly && (
               <Text variant="note" muted>

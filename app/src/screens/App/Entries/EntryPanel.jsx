@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useEntryDraft } from '../../../hooks/entries/useEntryDraft';
+import { useLayoutSize } from '../../../hooks/viewport/useLayoutSize';
 import { styles } from '../../../styles/entryPanelStyles';
 import { errorMessage } from '../../../utils/errors';
 import { EntryForm } from './EntryForm';
+
+const TWO_COLUMNS_FROM = 700;
 
 /**
  * The entry form, filling its parent. `pin` is a new entry's place, or where Move pin put it.
@@ -15,6 +18,7 @@ import { EntryForm } from './EntryForm';
 export function EntryPanel({ project, entryId, pin, onClose, onMovePin }) {
   const { t } = useTranslation('entry');
   const { draft, error } = useEntryDraft(project.id, entryId);
+  const [size, onLayout] = useLayoutSize();
 
   const { floorPlanId, x, y, planRevision } = pin ?? {};
   useEffect(() => {
@@ -22,12 +26,19 @@ export function EntryPanel({ project, entryId, pin, onClose, onMovePin }) {
   }, [draft, floorPlanId, x, y, planRevision]);
 
   return (
-    <View testID="entry-form" role="region" aria-label={t('form')} style={styles.panel}>
+    <View
+      testID="entry-form"
+      role="region"
+      aria-label={t('form')}
+      style={styles.panel}
+      onLayout={onLayout}
+    >
       {draft && (
         <EntryForm
           draft={draft}
           project={project}
           entryId={entryId}
+          isWide={size?.width >= TWO_COLUMNS_FROM}
           onClose={onClose}
           onMovePin={onMovePin}
         />

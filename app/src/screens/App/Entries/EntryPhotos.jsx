@@ -10,11 +10,10 @@ import { MarkupEditor } from '../../../components/organisms/MarkupEditor';
 import { PhotoSlot } from '../../../components/organisms/PhotoSlot';
 import { PhotoViewer } from '../../../components/organisms/PhotoViewer';
 import { useCameraAccess } from '../../../hooks/entries/useCameraAccess';
-import { styles } from '../../../styles/entryPanelStyles';
 import { draftProblemMessage } from '../../../utils/draftProblem';
 
 /** The Before and After slots, and the full-screen views that they open. */
-export function EntryPhotos({ draft, view, readOnly, openFile }) {
+export function EntryPhotos({ draft, view, readOnly, openFile, style }) {
   const { t } = useTranslation('entry');
   const { entry, photos, captures, problem } = view;
   const camera = useCameraAccess(problem);
@@ -48,7 +47,7 @@ export function EntryPhotos({ draft, view, readOnly, openFile }) {
   const markedPhoto = marked && photos[`${marked}Photo`];
   return (
     <>
-      <View style={styles.slots}>
+      <View style={style}>
         {SLOTS.map((slot) => (
           <PhotoSlot
             key={slot}
