@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
 
 const CACHED_STATEMENTS = 500;
+const CHECKPOINT_PAGES = 5000;
 const BUSY_TIMEOUT_MS = 30_000;
 
 const toStored = (value) => (typeof value === 'boolean' ? Number(value) : value);
@@ -43,6 +44,10 @@ export function sqliteDialect(file) {
   // A reopened WAL database would otherwise stop syncing each commit.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Each write's savepoint would otherwise copy its pages to a file, tripling the bytes written.
+  database.pragma('temp_store = MEMORY');
+  // A checkpoint syncs twice on the event loop, and the default brings one every 100 writes or so.
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   // SQLite's own knows only A to Z.
   database.function('lower', { deterministic: true }, (text) => text?.toLowerCase() ?? null);
 

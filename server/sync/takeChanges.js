@@ -34,7 +34,8 @@ export async function takeBatch(request, inputs) {
       });
       if (error && input.entryId) refusedEntries.add(input.entryId);
       const { status, body } = value ?? toProblem(error, request.log);
-      results.push({ changeId: input.changeId, status, body });
+      const changeId = typeof input.changeId === 'string' ? input.changeId : undefined;
+      results.push({ changeId, status, body });
     }
     return results;
   });
