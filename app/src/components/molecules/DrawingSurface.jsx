@@ -11,6 +11,9 @@ const LEAST_STEP = 3;
 // Four decimals are a fifth of a pixel on the largest photo.
 const fraction = (at, side) => Math.round(clampFraction(at / side) * 1e4) / 1e4;
 
+// Chromium takes a quick stroke for a fling, and swallows the next tap to stop it.
+const preventFling = (event) => event.cancelable && event.preventDefault();
+
 /** Follows one finger, and gives the spots so far to `onMove`. */
 function createPen(onMove) {
   let spots = [];
@@ -56,7 +59,7 @@ export function DrawingSurface({ room, photo, marks, colour, openFile, onStroke 
 
   return (
     <GestureDetector gesture={draw}>
-      <View role="img" aria-label={t('marks.surface')} collapsable={false} style={size}>
+      <View role="img" aria-label={t('marks.surface')} collapsable={false} onTouchEnd={preventFling} style={size}>
         <MarkedPhoto
           photo={photo}
           marks={spots.length > 0 ? [...marks, strokeOf(spots)] : marks}

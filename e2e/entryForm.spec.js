@@ -1,0 +1,248 @@
+import {
+  answerPicker,
+  entryForm,
+  expectInOffice,
+  expectSynced,
+  formButton,
+  formField,
+  logSeal,
+  openPlanAs,
+  saveEntry,
+  startEntry,
+  takePhoto,
+} from './support/entry.js';
+import {
+  expect,
+  expectAccessible,
+  photoFile,
+  PORTRAIT,
+  test,
+  untilHeldOffline,
+} from './support/index.js';
+import { expectPins, pinLayer } from './support/plan.js';
+
+const choice = (page, name) => entryForm(page).getByRole('radio', { name, exact: true });
+const dialogButton = (page, name) => page.getByRole('dialog').getByRole('button', { name });
+
+async function expectPin(page, status, colour) {
+  await expectPins(page, { [status]: 1 });
+  await expect(pinLayer(page, status)).toHaveAttribute('fill', colour);
+}
+
+test('Acceptance check 4: After needs Before', async ({ page, firm, site }) => {
+  await openPlanAs(page, site, await firm.addEntry(site));
+  await expect(formButton(page, 'Take After photo')).toBeDisabled();
+  await expect(formButton(page, 'Choose After photo from library')).toBeHidden();
+  await expectAccessible(page);
+
+  await takePhoto(page, 'Before');
+  await expectPin(page, 'before_taken', '#FF9800');
+  await expect(formButton(page, 'Take After photo')).toBeEnabled();
+  await expectInOffice(firm, site, (entry) => entry.status, ['before_taken']);
+});
+
+test('Acceptance check 5: finish an entry', async ({ page, firm, site }) => {
+  await openPlanAs(page, site, await firm.addEntry(site, { status: 'before_taken' }));
+  await takePhoto(page, 'After');
+  await expectPin(page, 'finished', '#4CAF50');
+  const [{ finishedAt, afterPhoto }] = await expectInOffice(firm, site, (e) => e.status, [
+    'finished',
+  ]);
+  expect(Date.parse(finishedAt)).not.toBeNaN();
+  expect(finishedAt).toBe(afterPhoto.attachedAt);
+  await expectAccessible(page);
+});
+
+test('Acceptance check 6: offline work', async ({ page, context, firm, site, openAs }) => {
+  await openPlanAs(page, site);
+  await untilHeldOffline(page);
+  await context.setOffline(true);
+
+  const label = await logSeal(page);
+  const badge = page.getByTestId('sync-badge').last();
+  await expect(badge).toContainText('2 pending');
+  await page.reload();
+  await expect(badge).toContainText('2 pending');
+  await expectPin(page, 'finished', '#4CAF50');
+  await expectInOffice(firm, site, (entry) => entry.label, []);
+
+  await context.setOffline(false);
+  await expectSynced(page, { timeout: 60_000 });
+  const office = await openAs(firm.planner, { address: `/projects/${site.project.id}/logbook` });
+  await office.getByText(label).click();
+  for (const name of ['Before photo', 'After photo']) {
+    await expect(
+      office.getByRole('button', { name: `View ${name}` }).locator('img'),
+    ).toHaveJSProperty('naturalWidth', 1600);
+  }
+});
+
+test('Acceptance check 12: field validation', async ({ page, firm, site }) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await formField(page, 'Fire rating').fill('45');
+  await formButton(page, 'Save').tap();
+  await expect(entryForm(page).getByText('Choose 30, 60, 90 or 120')).toBeVisible();
+  await expect(formField(page, 'Fire rating')).toHaveValue('45');
+  await expect(entryForm(page).getByText('New entry')).toBeVisible();
+
+  await choice(page, '90').tap();
+  await saveEntry(page);
+  await expectInOffice(firm, site, (entry) => entry.fireRatingMin, [90]);
+});
+
+test('a repeat seal takes four touches, and starts from the last one', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await openPlanAs(page, site);
+  await startEntry(page, 0.2, 0.3);
+  await choice(page, 'Ceiling').tap();
+  await choice(page, '120').tap();
+  await formField(page, 'Size').fill('110');
+  await formField(page, 'Material').fill('Ablative batt');
+  await formField(page, 'Product').fill('Łódź FS-1');
+  await formField(page, 'Note').fill('Only on the first');
+  await saveEntry(page);
+
+  await page.evaluate(() => {
+    window.touches = 0;
+    window.addEventListener('pointerdown', () => (window.touches += 1), { capture: true });
+  });
+  const label = await logSeal(page, { x: 0.4, y: 0.6 });
+  expect(await page.evaluate(() => window.touches)).toBe(4);
+
+  const [, repeat] = await expectInOffice(firm, site, (e) => e.status, ['open', 'finished']);
+  expect(repeat).toMatchObject({
+    label,
+    element: 'ceiling',
+    fireRatingMin: 120,
+    sizeMm: 110,
+    material: 'Ablative batt',
+    product: 'Łódź FS-1',
+    note: null,
+  });
+});
+
+test('a recent material is offered', async ({ page, site }) => {
+  await openPlanAs(page, site);
+  for (const [index, material] of ['Mortar', 'Mastic'].entries()) {
+    await startEntry(page, 0.2 + index / 10);
+    await formField(page, 'Material').fill(material);
+    await saveEntry(page);
+  }
+  await startEntry(page, 0.4);
+  await formButton(page, 'Mortar').tap();
+  await expect(formField(page, 'Material')).toHaveValue('Mortar');
+});
+
+test("boundary values are judged in the server's words", async ({ page, firm, site }) => {
+  const entry = await firm.addEntry(site);
+  await openPlanAs(page, site, entry);
+  const cases = [
+    ['Size', 'sizeMm', '0', '1'],
+    ['Size', 'sizeMm', '5001', '5000'],
+    ['Size', 'sizeMm', '1 10', ' 110 '],
+    ['Note', 'note', 'n'.repeat(1001), 'n'.repeat(1000)],
+  ];
+  for (const [label, name, outside, inside] of cases) {
+    const change = { projectId: entry.projectId, updatedAt: entry.updatedAt, [name]: outside };
+    const refusal = await site.technician.api.send('PUT', `/entries/${entry.id}`, change);
+    const message = entryForm(page).getByText((await refusal.json()).fields[name]);
+    await formField(page, label).fill(outside);
+    await formButton(page, 'Save').tap();
+    await expect(message).toBeVisible();
+    await formField(page, label).fill(inside);
+    await expect(message).toBeHidden();
+  }
+  await saveEntry(page);
+  await expectInOffice(firm, site, (e) => [e.sizeMm, e.note?.length], [[110, 1000]]);
+});
+
+test('a draft survives a reload, and closing it asks first', async ({ page, site }) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await formField(page, 'Note').fill('Behind the duct');
+  await formField(page, 'Size').fill('0');
+  // Writes go in order, so once this photo shows as kept, so is the text.
+  await answerPicker(page, formButton(page, 'Take Before photo'), await photoFile());
+  await expect(entryForm(page).getByText(/Your photo is kept/)).toBeVisible();
+
+  await page.reload();
+  await expect(formField(page, 'Note')).toHaveValue('Behind the duct');
+  await expect(formButton(page, 'View Before photo').locator('img')).toBeVisible();
+  await formButton(page, 'Close entry').tap();
+  await dialogButton(page, 'Keep editing').tap();
+  await expect(formField(page, 'Size')).toHaveValue('0');
+
+  await formButton(page, 'Close entry').tap();
+  await dialogButton(page, 'Discard').tap();
+  await expect(page.getByRole('img', { name: /with 0 pins/ })).toBeVisible();
+  await expect(entryForm(page)).toBeHidden();
+});
+
+test('a double tap on Save makes one entry', async ({ page, firm, site }) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await formButton(page, 'Save').dblclick();
+  await expectInOffice(firm, site, (entry) => entry.status, ['open']);
+  await expectSynced(page);
+  await expect(page.getByRole('img', { name: /with 1 pin$/ })).toBeVisible();
+  await expect(entryForm(page)).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Place here' })).toBeHidden();
+});
+
+test('Delete asks first, and ends once an entry has synced with a photo', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const open = await firm.addEntry(site);
+  await openPlanAs(page, site, open);
+  await formButton(page, 'Delete').tap();
+  await dialogButton(page, 'Cancel').tap();
+  await formButton(page, 'Delete').tap();
+  await dialogButton(page, 'Delete').tap();
+  await expectInOffice(firm, site, (entry) => entry.id, []);
+
+  await startEntry(page);
+  await takePhoto(page, 'Before');
+  await expectSynced(page);
+  await expect(formButton(page, 'Delete')).toBeDisabled();
+  await expect(entryForm(page).getByText(/Only the office can delete/)).toBeAttached();
+});
+
+test('a done project is read-only until the office sends an entry back', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const entry = await firm.addEntry(site, { status: 'finished' });
+  await site.technician.api.post(`/projects/${site.project.id}/complete`);
+  await openPlanAs(page, site, entry);
+  await expect(entryForm(page).getByText(/This project is done/)).toBeVisible();
+  await expect(formField(page, 'Note')).not.toBeEditable();
+  await expect(entryForm(page).getByRole('button')).toHaveCount(3);
+
+  await firm.planner.api.post(`/entries/${entry.id}/send-back`, { comment: 'Gap at the top' });
+  await page.reload();
+  await expect(entryForm(page).getByText('Gap at the top')).toBeVisible();
+  await takePhoto(page, 'After');
+  await expect(entryForm(page).getByText('Gap at the top')).toBeHidden();
+});
+
+for (const viewport of [PORTRAIT, { width: 390, height: 844 }]) {
+  test(`the slots and actions need no scrolling at ${viewport.width} wide`, async ({
+    page,
+    site,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openPlanAs(page, site);
+    await startEntry(page, 0.5, 0.5);
+    for (const name of ['Take Before photo', 'Take After photo', 'Delete', 'Move pin', 'Save']) {
+      await expect(formButton(page, name)).toBeInViewport({ ratio: 0.99 });
+      expect((await formButton(page, name).boundingBox()).height).toBeGreaterThanOrEqual(56);
+    }
+  });
+}

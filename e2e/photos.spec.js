@@ -1,0 +1,298 @@
+import ExifReader from 'exifreader';
+import sharp from 'sharp';
+import {
+  answerPicker,
+  entryForm,
+  expectInOffice,
+  expectSynced,
+  formButton,
+  formField,
+  openPlanAs,
+  saveEntry,
+  startEntry,
+  takePhoto,
+} from './support/entry.js';
+import {
+  drag,
+  expect,
+  expectAccessible,
+  photoFile,
+  pinch,
+  pointIn,
+  test,
+} from './support/index.js';
+import { heicFile, QUARTERS, quartersError, quartersFile } from './support/pictures.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const sizeOf = (photo) => [photo.widthPx, photo.heightPx];
+
+/** Sends `file` through the Before slot. Gives the photo, with the bytes that the app made. */
+async function throughTheApp({ page, firm }, file) {
+  const upload = page.waitForResponse(/\/photos\/before$/);
+  await answerPicker(page, formButton(page, 'Choose Before photo from library'), file);
+  const { sha256, entry, url } = await (await upload).json();
+  // The same hash was received and stored, so the server had nothing to put right.
+  expect(entry.beforePhoto.sha256).toBe(sha256);
+  const bytes = await firm.planner.api.get(url);
+  expect(Object.keys(ExifReader.load(bytes, { expanded: true }))).not.toContainEqual(
+    expect.stringMatching(/exif|gps|xmp|iptc/),
+  );
+  return { ...entry.beforePhoto, bytes };
+}
+
+/** Stalls the browser's decoder until `letDecode`, or a reload. */
+const holdDecoder = (page) =>
+  page.evaluate(() => {
+    const decode = window.createImageBitmap.bind(window);
+    const allowed = new Promise((resolve) => (window.letDecode = resolve));
+    window.createImageBitmap = (...args) => allowed.then(() => decode(...args));
+  });
+
+async function takeSlowPhoto(page) {
+  await holdDecoder(page);
+  await answerPicker(page, formButton(page, 'Take Before photo'), await photoFile());
+  await expect(entryForm(page).getByAltText('Before photo')).toHaveJSProperty('naturalWidth', 1600);
+}
+
+test('all eight orientations come out upright', async ({ page, firm, site }) => {
+  await openPlanAs(page, site, await firm.addEntry(site));
+  for (let orientation = 1; orientation <= 8; orientation += 1) {
+    const photo = await throughTheApp({ page, firm }, await quartersFile({ orientation }));
+    expect(sizeOf(photo), `orientation ${orientation}`).toEqual([900, 600]);
+    expect(await quartersError(photo.bytes), `orientation ${orientation}`).toBeLessThan(8);
+  }
+});
+
+test('any real picture becomes an sRGB JPEG of at most 2000 px', async ({ page, firm, site }) => {
+  await openPlanAs(page, site, await firm.addEntry(site));
+  const muted = ['#c03030', '#30a040', '#3050c0', '#d0b030'];
+  const cases = {
+    panorama: [
+      { width: 9000, height: 1800, finish: (image) => image.jpeg({ progressive: true }) },
+      [2000, 400],
+      QUARTERS,
+    ],
+    portrait: [{ width: 3024, height: 4032, orientation: 6 }, [1500, 2000], QUARTERS],
+    'wide gamut': [
+      { colours: muted, finish: (image) => image.withIccProfile('p3').jpeg() },
+      [900, 600],
+      muted,
+    ],
+    'clear PNG': [
+      { colours: QUARTERS.with(0, 'none'), finish: (image) => image.png() },
+      [900, 600],
+      QUARTERS.with(0, '#ffffff'),
+    ],
+  };
+  for (const [name, [options, size, colours]] of Object.entries(cases)) {
+    const { bytes } = await throughTheApp({ page, firm }, await quartersFile(options));
+    const { format, width, height } = await sharp(bytes).metadata();
+    expect([format, width, height], name).toEqual(['jpeg', ...size]);
+    expect(await quartersError(bytes, colours), name).toBeLessThan(8);
+  }
+});
+
+test('a picture keeps its own capture time and loses its position', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await openPlanAs(page, site, await firm.addEntry(site));
+  const taken = async (file) => {
+    const { capturedAt, capturedOffset } = await throughTheApp({ page, firm }, file);
+    return [capturedAt, capturedOffset];
+  };
+  const DateTimeOriginal = '2020:08:06 16:12:32';
+  const abroad = await quartersFile({ exif: { DateTimeOriginal, OffsetTimeOriginal: '-04:00' } });
+  expect(await taken(abroad)).toEqual(['2020-08-06T20:12:32.000Z', '-04:00']);
+  // The tablet is in London, where August is an hour ahead of UTC.
+  expect(await taken(await quartersFile({ exif: { DateTimeOriginal } }))).toEqual([
+    '2020-08-06T15:12:32.000Z',
+    null,
+  ]);
+
+  const heic = await throughTheApp({ page, firm }, heicFile());
+  expect(heic).toMatchObject({
+    capturedAt: '2022-02-16T11:55:41.000Z',
+    capturedOffset: '+01:00',
+    source: 'library',
+    widthPx: 96,
+  });
+  expect(await quartersError(heic.bytes)).toBeLessThan(24);
+});
+
+test('a cancelled picker or a wrong file keeps the form as it was', async ({ page, site }) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await formField(page, 'Note').fill('Still here');
+  const slot = formButton(page, 'Take Before photo');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), slot.tap()]);
+  await chooser.element().dispatchEvent('cancel');
+
+  for (const mimeType of ['image/jpeg', 'text/plain']) {
+    await answerPicker(page, slot, { name: 'notes', mimeType, buffer: Buffer.from('Not a photo') });
+    await expect(entryForm(page).getByText(/That file is not a picture/)).toBeVisible();
+  }
+  await takePhoto(page, 'Before');
+  await expect(formField(page, 'Note')).toHaveValue('Still here');
+  await expect(entryForm(page).getByRole('alert')).toBeHidden();
+});
+
+test('with the camera denied, the slots say so and the library works', async ({
+  page,
+  context,
+  site,
+}) => {
+  // Chromium denies whatever a list of grants leaves out.
+  await context.grantPermissions(['notifications']);
+  await openPlanAs(page, site);
+  await startEntry(page);
+  const denied = entryForm(page).getByText('Camera access needed – open settings');
+  await denied.tap();
+  await expect(page.getByRole('dialog')).toContainText('address bar');
+  await button(page, 'Close').tap();
+
+  await answerPicker(page, formButton(page, 'Choose Before photo from library'), await photoFile());
+  await expect(entryForm(page).getByText('Before taken')).toBeVisible();
+  await expect(denied).toBeVisible();
+});
+
+const MEANWHILE = {
+  Save: (page) => formButton(page, 'Save').tap(),
+  Close: (page) => formButton(page, 'Close entry').tap(),
+  'another pin': (page) => startEntry(page, 0.2, 0.6),
+};
+for (const [name, act] of Object.entries(MEANWHILE)) {
+  test(`a photo being resized is saved despite ${name}`, async ({ page, firm, site }) => {
+    await openPlanAs(page, site);
+    await startEntry(page);
+    await takeSlowPhoto(page);
+    await formField(page, 'Note').fill('Typed meanwhile');
+    await act(page);
+    await page.evaluate(() => window.letDecode());
+    await expectInOffice(firm, site, (e) => [e.status, e.note], [
+      ['before_taken', 'Typed meanwhile'],
+    ]);
+  });
+}
+
+test('a photo being resized when the app closes is saved at the next start', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await takeSlowPhoto(page);
+  await page.goto('/');
+  await expectInOffice(firm, site, (entry) => entry.status, ['before_taken']);
+  const heldOriginals = async () => (await (await caches.open('bmf-originals')).keys()).length;
+  expect(await page.evaluate(heldOriginals)).toBe(0);
+});
+
+test.describe('during an upload', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  async function holdUploads(page) {
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await page.route(/\/photos\/(before|after)$/, (route) => released.then(() => route.continue()));
+    return release;
+  }
+
+  test('a retake takes the slot, and the first stays in the history', async ({
+    page,
+    firm,
+    site,
+  }) => {
+    const entry = await firm.addEntry(site);
+    await openPlanAs(page, site, entry);
+    const release = await holdUploads(page);
+    await takePhoto(page, 'Before');
+    await answerPicker(page, formButton(page, 'Retake Before photo'), await quartersFile());
+    await expect(page.getByTestId('sync-badge').last()).toContainText('2 pending');
+    release();
+    await expectSynced(page);
+    await expectInOffice(firm, site, (e) => sizeOf(e.beforePhoto), [[900, 600]]);
+    const { items } = await firm.planner.api.get(`/entries/${entry.id}/history`);
+    expect(items.filter(({ kind }) => kind === 'photo')).toHaveLength(2);
+  });
+
+  test('a removed After stays removed', async ({ page, firm, site }) => {
+    await openPlanAs(page, site, await firm.addEntry(site, { status: 'before_taken' }));
+    const release = await holdUploads(page);
+    await takePhoto(page, 'After');
+    await formButton(page, 'Remove After photo').tap();
+    await button(page, 'Remove').tap();
+    await expect(entryForm(page).getByText('Before taken')).toBeVisible();
+    release();
+    await expectSynced(page);
+    await expectInOffice(firm, site, (e) => [e.status, e.finishedAt], [['before_taken', null]]);
+  });
+});
+
+test('marks are drawn offline with undo and redo, and a viewer can hide them', async ({
+  page,
+  context,
+  firm,
+  site,
+  openAs,
+}) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await context.setOffline(true);
+  await takePhoto(page, 'Before');
+  await formButton(page, 'Mark up Before photo').tap();
+  const surface = page.getByRole('img', { name: 'Drawing area' });
+  const strokes = surface.locator('path');
+  await expect(surface).toBeVisible();
+  for (const y of [0.25, 0.5, 0.75]) {
+    await drag(page, await pointIn(surface, 0.2, y), await pointIn(surface, 0.6, y));
+  }
+  await expect(strokes).toHaveCount(3);
+  await button(page, 'Undo').tap();
+  await button(page, 'Undo').tap();
+  await button(page, 'Redo').tap();
+  await expect(strokes).toHaveCount(2);
+  await expectAccessible(page);
+  await button(page, 'Save marks').tap();
+  await saveEntry(page);
+
+  await context.setOffline(false);
+  const [entry] = await expectInOffice(firm, site, (e) => e.beforePhoto?.marks.length, [2]);
+  const { points } = entry.beforePhoto.marks[1];
+  expect([...points[0], ...points.at(-1)]).toEqual(
+    [0.2, 0.5, 0.6, 0.5].map((at) => expect.closeTo(at, 2)),
+  );
+
+  const office = await openAs(firm.planner, { address: `/entries/${entry.id}` });
+  const shown = button(office, 'View Before photo').getByTestId('marks');
+  await expect(shown.locator('path')).toHaveCount(2);
+  await button(office, 'Hide marks').click();
+  await expect(shown).toHaveCount(0);
+});
+
+test('the office sees when each photo was taken, and can zoom in', async ({
+  page,
+  firm,
+  site,
+  openAs,
+}) => {
+  const entry = await firm.addEntry(site, { status: 'before_taken' });
+  await openPlanAs(page, site, entry);
+  const exif = { DateTimeOriginal: '2020:08:06 16:12:32', OffsetTimeOriginal: '-04:00' };
+  await takePhoto(page, 'After', await quartersFile({ exif }));
+  await expectSynced(page);
+
+  const office = await openAs(firm.planner, { address: `/entries/${entry.id}` });
+  await expect(office.getByText('Taken 6 Aug 2020, 16:12 (UTC-04:00)').first()).toBeVisible();
+  await expect(
+    office.getByText('The After photo was taken earlier than the Before photo.'),
+  ).toBeVisible();
+  await button(office, 'View After photo').tap();
+  const picture = office.getByRole('dialog').locator('img');
+  const { width } = await picture.boundingBox();
+  await pinch(office, await pointIn(picture), { from: 100, to: 400 });
+  await expect.poll(async () => (await picture.boundingBox()).width).toBeGreaterThan(width * 2);
+  await expectAccessible(office);
+});
