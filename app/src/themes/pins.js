@@ -23,11 +23,7 @@ export const pinLooks = {
   finished: look('m-11-11h22v22h-22zm16.5 7l-7 8l-4-4', tones.success.main),
   open: look(disc(0, 0, 12), tones.neutral.main),
   before_taken: look('m0-16l15 26h-30z', tones.warning.main),
-  unsaved: look(disc(0, 0, 11), colours.surface, {
-    stroke: colours.primary,
-    strokeWidth: 3,
-    strokeDasharray: '2.9 4',
-  }),
+  unsaved: look(`${disc(0, 0, 13)}m7 0h12m-6-6v12`, colours.primary),
 };
 
 /** Small badges on a pin's shoulders. */

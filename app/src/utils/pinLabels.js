@@ -5,8 +5,8 @@ const LEAST_ZOOM = 1.5;
 const MOST_PINS = 150;
 const PIN_RADIUS = 13;
 const GAP = 17;
-export const LABEL_SIZE = { width: 64, height: 22 };
-export const COMMENT_SIZE = { width: 200, height: 58 };
+const LABEL_SIZE = { width: 64, height: 22 };
+const COMMENT_SIZE = { width: 200, height: 58 };
 
 const overlaps = (a, b) =>
   a.left < b.left + b.width &&
@@ -38,15 +38,15 @@ export function placeLabels(pins, view, frame) {
     width: 2 * PIN_RADIUS,
     height: 2 * PIN_RADIUS,
   }));
-  const isFree = (box) =>
+  const fits = (box) =>
     view.left + box.left >= 0 &&
-    view.left + box.left + box.width <= frame.width &&
-    !taken.some((other) => overlaps(box, other));
+    view.left + box.left + box.width <= frame.width - frame.covered.right;
+  const isFree = (box) => !taken.some((other) => overlaps(box, other));
 
   const sentBack = inView.filter((pin) => pin.sentBack);
   const plain = zoomOf(view, frame) < LEAST_ZOOM ? [] : inView.filter((pin) => !pin.sentBack);
   return [...sentBack, ...plain].flatMap((pin) => {
-    const boxes = boxesAround(centreOf(pin), pin.sentBack ? COMMENT_SIZE : LABEL_SIZE);
+    const boxes = boxesAround(centreOf(pin), pin.sentBack ? COMMENT_SIZE : LABEL_SIZE).filter(fits);
     const box = boxes.find(isFree) ?? (pin.sentBack && boxes[0]);
     if (!box || !pin.label) return [];
     taken.push(box);

@@ -100,8 +100,8 @@ export function revealing(point, view, frame) {
   const spot = spotOf(point, view, frame);
   const centre = openCentre(frame);
   const shift = (at, middle, covered) => {
-    const end = 2 * middle - (covered > 0 ? Math.min(REVEAL_MARGIN, middle) : 0);
-    return at >= 0 && at <= end ? 0 : middle - at;
+    const leeway = middle - (covered > 0 ? REVEAL_MARGIN : 0);
+    return Math.abs(middle - at) <= leeway ? 0 : middle - at;
   };
   const dx = shift(spot.x, centre.x, frame.covered.right);
   const dy = shift(spot.y, centre.y, frame.covered.bottom);

@@ -93,9 +93,9 @@ function MeasuredCanvas({
         >
           <View style={styles.layers}>
             <PlanImage plan={plan} openFile={openFile} {...layer} />
-            {activePoint && <PinHalo point={activePoint} {...layer} />}
-            <PinSheet pins={pins} {...layer} />
             <PinLabels pins={pins} {...layer} />
+            {activePoint && !aim && <PinHalo point={activePoint} {...layer} />}
+            <PinSheet pins={pins} {...layer} />
             {aim && <Crosshair spot={crosshair} />}
           </View>
         </View>
