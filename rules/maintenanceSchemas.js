@@ -1,7 +1,5 @@
 import { object } from 'yup';
-import { calendarDate, text } from './fields.js';
-
-export const flagSchema = object({ comment: text(1000).required('Say what needs attention') });
+import { calendarDate } from './fields.js';
 
 /** Without a date, the item was done today. */
 export const doneSchema = object({ date: calendarDate() });

@@ -1,19 +1,9 @@
-import { LIMITS } from '@bmf/rules/limits';
+import { everyPage } from './everyPage';
 
 function resource(api, path) {
-  const list = (filters) => api.get(path, filters);
   return {
-    list,
-    async all(filters) {
-      const items = [];
-      let after;
-      do {
-        const page = await list({ ...filters, after, limit: LIMITS.maxPageSize });
-        items.push(...page.items);
-        after = page.next;
-      } while (after);
-      return items;
-    },
+    list: (filters) => api.get(path, filters),
+    all: (filters) => everyPage(api, path, filters),
     get: (id) => api.get(`${path}/${id}`),
     create: (fields) => api.post(path, fields),
     update: ({ id, ...fields }) => api.patch(`${path}/${id}`, fields),

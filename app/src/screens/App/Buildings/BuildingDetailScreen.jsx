@@ -4,11 +4,15 @@ import { HeaderButton } from '../../../components/organisms/Header';
 import { useRecord } from '../../../hooks/office/useRecords';
 import { RecordTabs } from '../../../navigation/RecordTabs';
 import { Screen } from '../../../navigation/Screen';
+import { DocumentsTab } from './DocumentsTab';
+import { FloorPlansTab } from './FloorPlansTab';
 import { MaintenanceTab } from './MaintenanceTab';
 import { ProjectsTab } from './ProjectsTab';
 
 const TABS = [
+  { name: 'FloorPlansTab', title: 'screen.floorPlans', Tab: FloorPlansTab },
   { name: 'MaintenanceTab', title: 'screen.maintenance', Tab: MaintenanceTab },
+  { name: 'DocumentsTab', title: 'screen.documents', Tab: DocumentsTab },
   { name: 'ProjectsTab', title: 'screen.projects', Tab: ProjectsTab },
 ];
 

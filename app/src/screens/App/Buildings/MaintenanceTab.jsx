@@ -1,41 +1,34 @@
-import { doneSchema, flagSchema } from '@bmf/rules/maintenanceSchemas';
+import { commentSchema } from '@bmf/rules/entrySchemas';
+import { doneSchema } from '@bmf/rules/maintenanceSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/atoms/Text';
 import { DateField } from '../../../components/molecules/DateField';
-import { FormField, FormText } from '../../../components/molecules/Form';
+import { FormField } from '../../../components/molecules/Form';
 import { FormDialog } from '../../../components/molecules/FormDialog';
+import { PromptDialog } from '../../../components/molecules/PromptDialog';
 import { useConfirm } from '../../../components/molecules/useConfirm';
 import { MaintenanceCard } from '../../../components/organisms/MaintenanceCard';
 import { RecordList } from '../../../components/organisms/RecordList';
 import { useUser } from '../../../context/SessionContext';
 import { useRecordAction, useRecords } from '../../../hooks/office/useRecords';
 import { useToday } from '../../../hooks/office/useToday';
-import { recordFormStyles as styles } from '../../../styles/recordFormStyles';
 
 function FlagDialog({ item, onClose }) {
   const { t } = useTranslation('office');
   const flag = useRecordAction('maintenanceItems', 'flag', { success: t('maintenance.flagSent') });
   return (
-    <FormDialog
-      keepsTyping
+    <PromptDialog
       title={t('maintenance.flagTitle', { name: item.name })}
-      schema={flagSchema}
+      message={t('maintenance.flagHint')}
+      label={t('maintenance.comment')}
+      schema={commentSchema}
       initialValues={{ comment: item.flagComment ?? '' }}
       submit={{ label: t('maintenance.sendFlag'), icon: 'flag' }}
       onSubmit={(fields) => flag.submit({ id: item.id, ...fields })}
       onClose={onClose}
-    >
-      <Text muted>{t('maintenance.flagHint')}</Text>
-      <FormText
-        name="comment"
-        label={t('maintenance.comment')}
-        multiline
-        autoFocus
-        contentStyle={styles.longText}
-      />
-    </FormDialog>
+    />
   );
 }
 

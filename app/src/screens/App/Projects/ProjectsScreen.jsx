@@ -5,6 +5,7 @@ import { ProjectFilters } from '../../../components/organisms/ProjectFilters';
 import { useProjectFilters } from '../../../hooks/office/useProjectFilters';
 import { useAllRecords, useRecords } from '../../../hooks/office/useRecords';
 import { Screen } from '../../../navigation/Screen';
+import { HandInNotice } from '../HeldWork/HandInNotice';
 import { ProjectList } from './ProjectList';
 
 export default function ProjectsScreen({ navigation }) {
@@ -31,7 +32,12 @@ export default function ProjectsScreen({ navigation }) {
         showsPlace
         query={query}
         order={filters.order}
-        header={<ProjectFilters {...controls} technicians={technicians} add={add} />}
+        header={
+          <>
+            <HandInNotice />
+            <ProjectFilters {...controls} technicians={technicians} add={add} />
+          </>
+        }
         empty={isFiltered ? noMatch : none}
       />
     </Screen>
