@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { withoutFling } from '../../utils/withoutFling';
 import { MarkedPhoto } from './MarkedPhoto';
 
 // Closer points add to the size of a stroke, and nothing to its look.
@@ -10,9 +11,6 @@ const LEAST_STEP = 3;
 
 // Four decimals are a fifth of a pixel on the largest photo.
 const fraction = (at, side) => Math.round(clampFraction(at / side) * 1e4) / 1e4;
-
-// Chromium takes a quick stroke for a fling, and swallows the next tap to stop it.
-const preventFling = (event) => event.cancelable && event.preventDefault();
 
 /** Follows one finger, and gives the spots so far to `onMove`. */
 function createPen(onMove) {
@@ -59,7 +57,13 @@ export function DrawingSurface({ room, photo, marks, colour, openFile, onStroke 
 
   return (
     <GestureDetector gesture={draw}>
-      <View role="img" aria-label={t('marks.surface')} collapsable={false} onTouchEnd={preventFling} style={size}>
+      <View
+        role="img"
+        aria-label={t('marks.surface')}
+        collapsable={false}
+        ref={withoutFling}
+        style={size}
+      >
         <MarkedPhoto
           photo={photo}
           marks={spots.length > 0 ? [...marks, strokeOf(spots)] : marks}

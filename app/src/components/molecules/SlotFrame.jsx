@@ -53,7 +53,7 @@ export function ResizingFrame({ slot, previewUri }) {
       {previewUri && (
         <Image
           source={{ uri: previewUri }}
-          alt={t('photo.name', { slot: t(`slot.${slot}`) })}
+          accessibilityLabel={t('photo.name', { slot: t(`slot.${slot}`) })}
           cachePolicy="none"
           contentFit="contain"
           style={StyleSheet.absoluteFill}
