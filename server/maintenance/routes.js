@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { object } from 'yup';
-import { commentSchema } from '#rules/entrySchemas';
-import { calendarDate } from '#rules/fields';
 import { maintenanceStatus, nextDueDate } from '#rules/maintenance';
+import { doneSchema, flagSchema } from '#rules/maintenanceSchemas';
 import { maintenanceItemSchema } from '#rules/officeSchemas';
 import { PLANNERS, roles, SIGNED_IN } from '../auth/access.js';
 import { ofAskedBuilding } from '../buildings/ofBuilding.js';
@@ -18,7 +16,6 @@ const NO_FLAG = { flagged: false, flagComment: null, flaggedBy: null, flaggedAt:
 
 // An item stays with its building: a client's flag must not move to another client.
 const editSchema = maintenanceItemSchema.omit(['buildingId']);
-const doneSchema = object({ date: calendarDate() });
 
 const selectItems = (request) =>
   request
@@ -87,7 +84,7 @@ export default async function maintenanceRoutes(app) {
   app.post('/maintenance-items/:id/flag', roles('client', 'planner'), (request) =>
     changeItem(request, {
       flagged: true,
-      flagComment: valid(commentSchema, request.body).comment,
+      flagComment: valid(flagSchema, request.body).comment,
       flaggedBy: request.caller.id,
       flaggedAt: app.now(),
     }),

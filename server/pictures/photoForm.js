@@ -21,7 +21,7 @@ function carriesNoMetadata({ marker, data }) {
   return [...FRAME_MARKERS, ...NEEDED_MARKERS, RESTART_INTERVAL_MARKER].includes(marker);
 }
 
-/** The size of a JPEG that can be stored as it is, or null. */
+/** The size of a JPEG that can be stored as it is, or null. Refuses one with no picture. */
 function sizeIfInForm({ segments, scanBytes, ending }) {
   const frames = segments.filter(({ marker }) => FRAME_MARKERS.includes(marker));
   const isPlain =
@@ -35,9 +35,9 @@ function sizeIfInForm({ segments, scanBytes, ending }) {
   const [heightPx, widthPx] = [frame.readUInt16BE(1), frame.readUInt16BE(3)];
   const isEightBitGreyOrColour = frame[0] === 8 && [1, 3].includes(frame[5]);
   const fits = [widthPx, heightPx].every((side) => side > 0 && side <= PHOTO_FORM.longestSidePx);
-  // Each block of 8 × 8 pixels takes at least one bit.
-  const couldHoldPicture = scanBytes * 8 >= (widthPx * heightPx) / 64;
-  return isEightBitGreyOrColour && fits && couldHoldPicture ? { widthPx, heightPx } : null;
+  // Each block of 8 × 8 pixels takes at least one bit. A decoder would fill the gap with grey.
+  if (scanBytes * 8 < (widthPx * heightPx) / 64) throw refusal('picture_damaged');
+  return isEightBitGreyOrColour && fits ? { widthPx, heightPx } : null;
 }
 
 /**

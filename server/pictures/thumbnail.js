@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { within } from './decode.js';
+import { refusingAs, within } from './decode.js';
 import { inPictureLane } from './lanes.js';
 
 const THUMBNAIL = { sidePx: 400, quality: 70 };
@@ -7,7 +7,9 @@ const THUMBNAIL = { sidePx: 400, quality: 70 };
 /** A smaller JPEG of a stored photo. Stored photos were never decoded, so it draws what it can. */
 export const shrinkPhoto = (buffer, { sidePx, quality }) =>
   inPictureLane(() =>
-    sharp(buffer, { failOn: 'none' }).resize(within(sidePx)).jpeg({ quality }).toBuffer(),
+    refusingAs('picture_damaged', () =>
+      sharp(buffer, { failOn: 'none' }).resize(within(sidePx)).jpeg({ quality }).toBuffer(),
+    ),
   );
 
 export const makeThumbnail = (buffer) => shrinkPhoto(buffer, THUMBNAIL);

@@ -23,10 +23,7 @@ function drawSection(paper, title, rows) {
   paper.makeRoom(3 * BAND_HEIGHT);
   paper.band(title);
   paper.y += GAP / 2;
-  for (const row of filledRows(rows)) {
-    paper.makeRoom(paper.rowHeight(row, paper.width));
-    paper.row(row, paper.width);
-  }
+  for (const row of filledRows(rows)) paper.flowRow(row);
   paper.y += SECTION_GAP;
 }
 

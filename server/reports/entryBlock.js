@@ -7,7 +7,7 @@ import { drawPin } from './pins.js';
 import { WORDS } from './words.js';
 
 const CLOSE_UP = { width: 186, height: 186 / CLOSE_UP_ASPECT };
-const PHOTO_HEIGHT = 168;
+const PHOTO_HEIGHT = 182;
 const EMPTY_SLOT_HEIGHT = 40;
 const CAPTION_HEIGHT = 22;
 const PILL_WIDTH = 168;
@@ -120,7 +120,9 @@ export function drawEntry(paper, entry, { closeUp, jpegs }, logbook) {
   drawCloseUp(paper, closeUp, entry.status, closeUpBox);
   for (const row of details) paper.row(row, detailWidth);
   paper.y = top + topHeight;
-  for (const row of notes) paper.row(row, paper.width);
+  for (const row of notes) paper.flowRow(row);
+  // Only an entry that is taller than a page has no room left here.
+  paper.makeRoom(slotsHeight);
 
   const width = (paper.width - GAP) / 2;
   SLOTS.forEach((slot, index) => {

@@ -113,6 +113,12 @@ export class Paper {
     return this.heightOf(value, { width: width - ROW.nameWidth - GAP }) + 2 * ROW.padding;
   }
 
+  /** A row across the page, on the next page if it does not fit on this one. */
+  flowRow(row) {
+    this.makeRoom(this.rowHeight(row, this.width));
+    this.row(row, this.width);
+  }
+
   /** A `[name, value]` row at the present height. */
   row([name, value], width) {
     const top = this.y + ROW.padding;

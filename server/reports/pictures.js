@@ -2,13 +2,15 @@ import sharp from 'sharp';
 import { inPictureLane } from '../pictures/lanes.js';
 import { shrinkPhoto } from '../pictures/thumbnail.js';
 
-// About 250 dpi at its printed size. Full-size photos would make a report five times as large.
-const PRINTED_PHOTO = { sidePx: 900, quality: 62 };
+// About 230 dpi at its printed size. Full-size photos would make a report five times as large.
+const PRINTED_PHOTO = { sidePx: 800, quality: 65 };
 const PLAN_QUALITY = 72;
+// Optimised tables would hold the whole plan in memory a second time.
+const STREAMED_JPEG = { quality: PLAN_QUALITY, optimiseCoding: false };
 export const CLOSE_UP_ASPECT = 1.5;
 // A close-up spans this share of the plan's long side: a few rooms of a large building.
 const CLOSE_UP_SHARE = 0.14;
-const LEAST_CLOSE_UP_PX = 420;
+const LEAST_CLOSE_UP_PX = 640;
 
 async function planImage(app, plan) {
   const bytes = await app.files.read(plan.imageKey);
@@ -18,9 +20,7 @@ async function planImage(app, plan) {
 
 /** PDF has no WebP. */
 export const planAsJpeg = (app, plan) =>
-  inPictureLane(async () =>
-    (await planImage(app, plan)).jpeg({ quality: PLAN_QUALITY }).toBuffer(),
-  );
+  inPictureLane(async () => (await planImage(app, plan)).jpeg(STREAMED_JPEG).toBuffer());
 
 function closeUpRegion({ width: planWidth, height: planHeight }, pin) {
   const wanted = Math.max(LEAST_CLOSE_UP_PX, Math.max(planWidth, planHeight) * CLOSE_UP_SHARE);

@@ -7,6 +7,8 @@ import { WORDS } from './words.js';
 const MOST_PINS_A_SHEET = 80;
 const PIN_RADIUS = 3;
 const LABEL = { weight: 'bold', size: 6.5, colour: COLOURS.navy, height: 9.5, padding: 2 };
+// Twice an issued label. Another client may send a longer one, which the entry prints in full.
+const WIDEST_LABEL = 70;
 const KEY_HEIGHT = 16;
 // An enlarged part shows this much of the plan around its pins, and at most four times as large.
 const SURROUND = 0.08;
@@ -49,7 +51,7 @@ function drawLabelledPins(paper, entries, area, frame) {
   const pins = entries.map((entry) => ({
     x: area.x + entry.x * area.width,
     y: area.y + entry.y * area.height,
-    width: paper.widthOf(entry.label, LABEL) + 2 * LABEL.padding,
+    width: Math.min(WIDEST_LABEL, paper.widthOf(entry.label, LABEL)) + 2 * LABEL.padding,
     height: LABEL.height,
   }));
   const places = placeLabels(pins, frame, PIN_RADIUS);

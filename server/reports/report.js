@@ -7,9 +7,9 @@ import { Paper } from './paper.js';
 import { closeUpsOf, planAsJpeg, printedPhoto } from './pictures.js';
 import { drawPlanSheets } from './planSheets.js';
 
-const CLOSE_UPS_AT_ONCE = 100;
+const CLOSE_UPS_AT_ONCE = 500;
 // Measured with real sheets and photos.
-const TYPICAL_BYTES = { plans: 800_000, entry: 160_000 };
+const TYPICAL_BYTES = { plans: 800_000, entry: 150_000 };
 
 /** A guess at the report's size, for a progress bar. */
 export const expectedBytes = ({ entryCount }) =>
