@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { commentSchema } from '#rules/entrySchemas';
 import { maintenanceStatus, nextDueDate } from '#rules/maintenance';
-import { doneSchema, flagSchema } from '#rules/maintenanceSchemas';
+import { doneSchema } from '#rules/maintenanceSchemas';
 import { maintenanceItemSchema } from '#rules/officeSchemas';
 import { PLANNERS, roles, SIGNED_IN } from '../auth/access.js';
 import { ofAskedBuilding } from '../buildings/ofBuilding.js';
@@ -84,7 +85,7 @@ export default async function maintenanceRoutes(app) {
   app.post('/maintenance-items/:id/flag', roles('client', 'planner'), (request) =>
     changeItem(request, {
       flagged: true,
-      flagComment: valid(flagSchema, request.body).comment,
+      flagComment: valid(commentSchema, request.body).comment,
       flaggedBy: request.caller.id,
       flaggedAt: app.now(),
     }),
