@@ -10,7 +10,7 @@ import { ROOT } from '../run.js';
 import { startDemo } from './demo.js';
 
 /** Each has a file here, whose `tour({ page, shoot, demo })` starts signed in at the first screen. */
-const ROLES = ['technician', 'client'];
+const ROLES = ['technician', 'planner', 'admin', 'client'];
 const SIZES = { landscape: LANDSCAPE, portrait: PORTRAIT, phone: { width: 390, height: 844 } };
 const STILL_MS = 400;
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colours, sizes, space } from '../themes/theme';
 
 export const projectFilterStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
   grow: { flex: 1, minWidth: 0 },
   picker: { width: 210 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
@@ -20,10 +20,16 @@ export const projectGroupStyles = StyleSheet.create({
 
 export const projectCardStyles = StyleSheet.create({
   noTick: { width: sizes.target },
-  placeRow: { flex: 1, flexDirection: 'row', gap: space.md },
   place: { flex: 1 },
   progressColumn: { width: 140, marginLeft: space.sm, marginRight: space.lg },
-  progressLine: { maxWidth: 260, marginVertical: space.xs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  progressLine: { width: 140 },
   technician: {
     width: 230,
     minHeight: sizes.gloveTarget,

@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
 
-const DAYS_LISTED_SINGLY = 7;
+const WEEK_DAYS = 7;
 
 function byPlannedDate(today) {
-  const horizon = dayjs(today).add(DAYS_LISTED_SINGLY, 'day').format('YYYY-MM-DD');
+  const horizon = dayjs(today).add(WEEK_DAYS, 'day').format('YYYY-MM-DD');
   return ({ status, late, plannedDate }) => {
     if (status === 'done') return { kind: 'done' };
     if (late) return { kind: 'late' };
     if (!plannedDate) return { kind: 'undated' };
     if (plannedDate === today) return { kind: 'today' };
     return plannedDate <= horizon
-      ? { kind: 'day', value: plannedDate }
+      ? { kind: 'week' }
       : { kind: 'month', value: plannedDate.slice(0, 'YYYY-MM'.length) };
   };
 }

@@ -2,14 +2,12 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { projectGroupStyles as styles } from '../../styles/projectsStyles';
-import { formatDate } from '../../utils/format';
 import { isAssignable } from '../../utils/projectGroups';
 import { Text } from '../atoms/Text';
 import { Tick } from '../atoms/Tick';
 
 function titleOf({ kind, value, name }, t) {
   if (kind === 'technician') return name;
-  if (kind === 'day') return `${dayjs(value).format('dddd')}, ${formatDate(value)}`;
   if (kind === 'month') return dayjs(value).format('MMMM YYYY');
   return t(`projects.group.${kind}`);
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../themes/theme';
+import { formatDate } from '../../utils/format';
 import { Pill } from '../atoms/Pill';
 import { ProgressBar } from '../atoms/ProgressBar';
 import { Text } from '../atoms/Text';
@@ -39,9 +40,15 @@ export function ArrivalMark({ project: { status, needsTechnician, arrival } }) {
   );
 }
 
-export function LateMark() {
+export function PlannedDate({ project: { plannedDate, late } }) {
   const { t } = useTranslation('office');
-  return <Pill quiet tone="danger" icon="clock-alert-outline" label={t('projects.late')} />;
+  const date = formatDate(plannedDate);
+  if (!late) return date;
+  return (
+    <Text variant="note" tone="danger" style={styles.late}>
+      {t('projects.lateSince', { date })}
+    </Text>
+  );
 }
 
-const styles = StyleSheet.create({ progress: { gap: space.xs } });
+const styles = StyleSheet.create({ progress: { gap: space.xs }, late: { fontWeight: '700' } });

@@ -2,30 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../utils/format';
 import { Notice } from './Notice';
 
-/** What a technician's tablet last reported, for whoever is about to take work away from it. */
-export function TabletWarning({ tablet }) {
-  const { t } = useTranslation('office');
-  const { name, lastSyncAt, projectCount, readyCount, waiting } = tablet;
-  if (!lastSyncAt) {
-    return (
-      <Notice
-        icon="tablet"
-        title={t('tablet.neverSynced', { name })}
-        message={t('tablet.neverSyncedHint')}
-      />
-    );
-  }
+function describe({ name, lastSyncAt, projectCount, readyCount, waiting }, t) {
+  if (!lastSyncAt) return t('tablet.neverSynced', { name });
   const ready = readyCount > 0 ? 'tablet.ready' : 'tablet.notReady';
   const facts = [
+    t('tablet.lastSynced', { name, at: formatDateTime(lastSyncAt) }),
     projectCount > 0 && t(ready, { count: projectCount, readyCount }),
     t('tablet.waiting', { count: waiting }),
-    t('tablet.since'),
   ];
+  return facts.filter(Boolean).join(' ');
+}
+
+/** What technicians' tablets last reported, for whoever is about to take work away from them. */
+export function TabletWarning({ tablets }) {
+  const { t } = useTranslation('office');
+  const mayHoldWork = tablets.some(({ readyCount, waiting }) => readyCount > 0 || waiting > 0);
   return (
     <Notice
-      tone="warning"
-      title={t('tablet.lastSynced', { name, at: formatDateTime(lastSyncAt) })}
-      message={facts.filter(Boolean).join(' ')}
+      tone={mayHoldWork ? 'warning' : 'info'}
+      title={mayHoldWork && t('tablet.title')}
+      message={tablets.map((tablet) => describe(tablet, t)).join('\n')}
     />
   );
 }

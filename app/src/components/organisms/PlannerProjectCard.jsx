@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { projectCardStyles as styles } from '../../styles/projectsStyles';
 import { colours, sizes, statusLooks } from '../../themes/theme';
-import { formatDate } from '../../utils/format';
 import { isAssignable } from '../../utils/projectGroups';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
@@ -10,7 +9,7 @@ import { Pill, StatusPill } from '../atoms/Pill';
 import { Text } from '../atoms/Text';
 import { Tick } from '../atoms/Tick';
 import { Touchable } from '../atoms/Touchable';
-import { ArrivalMark, LateMark, ProjectProgress } from '../molecules/ProjectMarks';
+import { ArrivalMark, PlannedDate, ProjectProgress } from '../molecules/ProjectMarks';
 import { StatusCard } from '../molecules/StatusCard';
 
 function TechnicianCell({ project, assign }) {
@@ -59,7 +58,7 @@ export function PlannerProjectCard({
     tone: statusLooks[status].tone,
     title,
     pill: <StatusPill status={status} />,
-    date: formatDate(project.plannedDate),
+    date: <PlannedDate project={project} />,
     onPress: onOpen,
     leading: assign ? (
       <Tick label={t('projects.select', { title })} checked={isSelected} onPress={onSelect} />
@@ -70,12 +69,9 @@ export function PlannerProjectCard({
 
   if (width >= sizes.wide) {
     const marks = (
-      <View style={styles.placeRow}>
-        <Text variant="note" muted numberOfLines={1} style={styles.place}>
-          {place}
-        </Text>
-        {project.late && <LateMark />}
-      </View>
+      <Text variant="note" muted numberOfLines={1} style={styles.place}>
+        {place}
+      </Text>
     );
     const columns = (
       <>
@@ -86,22 +82,22 @@ export function PlannerProjectCard({
     return <StatusCard {...card} marks={marks} trailing={columns} />;
   }
 
-  const marks = (
-    <>
-      {Boolean(technicianName) && <Pill quiet tone="info" icon="account" label={technicianName} />}
-      <ArrivalMark project={project} />
-      {project.late && <LateMark />}
-    </>
-  );
   const button = assign ? <IconButton {...assign} /> : <View style={styles.noTick} />;
   return (
     <StatusCard
       {...card}
       lines={[place]}
-      marks={marks}
+      marks={<ArrivalMark project={project} />}
       trailing={width > sizes.formWidth && button}
     >
-      {project.entryCount > 0 && <ProjectProgress project={project} style={styles.progressLine} />}
+      <View style={styles.facts}>
+        {Boolean(technicianName) && (
+          <Pill quiet tone="info" icon="account" label={technicianName} />
+        )}
+        {project.entryCount > 0 && (
+          <ProjectProgress project={project} style={styles.progressLine} />
+        )}
+      </View>
     </StatusCard>
   );
 }

@@ -5,7 +5,7 @@ import { CardActions } from '../molecules/CardActions';
 import { StatusCard } from '../molecules/StatusCard';
 
 const LOOKS = {
-  active: { tone: 'success', icon: 'check-circle' },
+  active: { tone: 'info', icon: 'check-circle' },
   invited: { tone: 'accent', icon: 'email-outline' },
   deactivated: { tone: 'neutral', icon: 'account-off' },
 };

@@ -10,9 +10,7 @@ export function HandoverWarning({ projects }) {
   if (tablets.length === 0) return null;
   return (
     <>
-      {tablets.map((tablet) => (
-        <TabletWarning key={tablet.id} tablet={tablet} />
-      ))}
+      <TabletWarning tablets={tablets} />
       <Text muted>{t('assign.consequence')}</Text>
     </>
   );

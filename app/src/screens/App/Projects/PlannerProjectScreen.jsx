@@ -75,13 +75,18 @@ function ProjectPage({ project, navigation }) {
         emptyText={t('projects.noFloorPlans')}
         onOpen={({ id }) => navigation.navigate('FloorPlan', { projectId, floorPlanId: id })}
       />
+    </>
+  );
+  const right = (
+    <>
+      <ProjectFacts project={project} />
       <AssignmentHistory assignments={project.assignments} />
     </>
   );
   return (
     <>
       <Page>
-        <Columns left={left} right={<ProjectFacts project={project} />} />
+        <Columns left={left} right={right} />
       </Page>
       <ActionRow>
         <Button

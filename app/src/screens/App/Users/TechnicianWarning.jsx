@@ -15,7 +15,9 @@ export function TechnicianWarning({ user }) {
       {(projects) => (
         <>
           <TabletWarning
-            tablet={{ ...tabletsOf(projects.filter(isAssignable))[0], name, lastSyncAt, waiting }}
+            tablets={[
+              { ...tabletsOf(projects.filter(isAssignable))[0], name, lastSyncAt, waiting },
+            ]}
           />
           {count > 0 && <Text>{t('users.projectsLeft', { count })}</Text>}
           <Text muted>{t('users.unsentWork')}</Text>

@@ -14,7 +14,6 @@ import { InvitationDialog } from './InvitationDialog';
 import { TechnicianWarning } from './TechnicianWarning';
 
 const NO_FIELDS = object({});
-const DEACTIVATE_LOOK = { icon: 'account-off', tone: 'danger' };
 
 function DeactivateDialog({ user, onClose }) {
   const { t } = useTranslation('office');
@@ -25,7 +24,7 @@ function DeactivateDialog({ user, onClose }) {
       title={t('users.deactivateTitle', { name })}
       schema={NO_FIELDS}
       initialValues={{}}
-      submit={{ label: t('users.deactivate'), ...DEACTIVATE_LOOK }}
+      submit={{ label: t('users.deactivate'), icon: 'account-off', tone: 'danger' }}
       onSubmit={() => update.submit({ id, active: false })}
       onClose={onClose}
     >
@@ -68,7 +67,7 @@ export default function UsersScreen({ navigation }) {
     return [
       edit,
       { ...linkLook, onPress: () => issueLink(user) },
-      { label: t('users.deactivate'), ...DEACTIVATE_LOOK, onPress: () => setLeaving(user) },
+      { label: t('users.deactivate'), icon: 'account-off', onPress: () => setLeaving(user) },
     ];
   }
 

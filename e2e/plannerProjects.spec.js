@@ -1,0 +1,230 @@
+import { expect, expectAccessible, signIn, test } from './support/index.js';
+import {
+  button,
+  cards,
+  dialog,
+  expectTitle,
+  field,
+  fill,
+  fillAndSave,
+  fromToday,
+  reportTablet,
+  textsInOrder,
+  words,
+} from './support/office.js';
+
+const option = (page, name) => page.getByRole('radio', { name });
+const stored = (firm, { id }) => firm.planner.api.get(`/projects/${id}`);
+
+/** The list's headings and project titles, from top to bottom. */
+async function expectRows(page, starts) {
+  const rows = cards(page, 'project').or(page.getByRole('heading', { level: 2 }));
+  await expect.poll(() => textsInOrder(rows)).toEqual(starts.map(expect.stringContaining));
+}
+
+/** Besides the site's own undated project: one late, one for today and a draft. */
+async function addWeek(firm, site) {
+  const bea = await firm.addUser({ name: 'Bea Novak' });
+  const depot = await firm.addBuilding(site.organisation, { name: 'Depot', city: 'York' });
+  const add = (building, title, technician, plannedDate) =>
+    firm.addProject(building, { title, technicianId: technician?.id, plannedDate });
+  return {
+    bea,
+    late: await add(site.building, 'Plant room', site.technician, fromToday(-2)),
+    today: await add(depot, 'Cable trays', bea, fromToday(0)),
+    draft: await add(depot, 'Survey'),
+  };
+}
+
+test('projects are grouped, filtered and searched, and the address keeps the view', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const { bea } = await addWeek(firm, site);
+  await firm.addEntry(site, { status: 'finished' });
+  await firm.addEntry(site);
+  await signIn(page, firm.planner);
+  await expectRows(page, [
+    ...['Late', 'Plant room'],
+    ...['Today', 'Cable trays'],
+    ...['No planned date', 'Riser sealing', 'Survey'],
+  ]);
+  await expect(cards(page, 'project', 'Late')).toHaveText([/Plant room/]);
+  await expect(cards(page, 'project', 'Needs someone')).toHaveText([/Survey/]);
+  await expect(cards(page, 'project', 'Riser sealing')).toContainText('1 of 2 finished');
+
+  await fill(page, { 'Group by': { label: 'Technician' } });
+  await expectRows(page, [
+    ...['No technician', 'Survey'],
+    ...['Bea Novak', 'Cable trays'],
+    ...['Tom Okafor', 'Plant room', 'Riser sealing'],
+  ]);
+  await fill(page, { 'Search projects': 'york' });
+  await option(page, 'Assigned').click();
+  await expectRows(page, ['Bea Novak', 'Cable trays']);
+
+  await cards(page, 'project').getByText('Cable trays').click();
+  await expectTitle(page, 'Cable trays');
+  await page.goBack();
+  await page.reload();
+  await expect(field(page, 'Search projects')).toHaveValue('york');
+  await expectRows(page, ['Bea Novak', 'Cable trays']);
+
+  await option(page, 'Done').click();
+  await button(page, 'Clear filters').click();
+  await expect(field(page, 'Search projects')).toHaveValue('');
+  await expect(cards(page, 'project')).toHaveCount(4);
+  await page.getByRole('checkbox', { name: 'Needs someone' }).click();
+  await expectRows(page, ['No technician', 'Survey']);
+
+  await page.goto(`/projects?technicianId=${bea.id}&status=nonsense`);
+  await expect(field(page, 'Technician')).toHaveValue(bea.id);
+  await expectRows(page, ['Today', 'Cable trays']);
+});
+
+test('a long list loads its later pages as it is scrolled', async ({ page, firm, site }) => {
+  for (let day = 1; day <= 120; day += 1) {
+    await firm.addProject(site.building, { title: `Job ${day}`, plannedDate: fromToday(day) });
+  }
+  await signIn(page, firm.planner);
+  await cards(page, 'project').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(cards(page, 'project', 'Job 120')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('many projects are assigned at once, with a warning from the tablet they leave', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const { bea, late, today, draft } = await addWeek(firm, site);
+  await reportTablet(site, 3);
+  await signIn(page, firm.planner);
+  await page.getByRole('checkbox', { name: 'Select the group No planned date' }).click();
+  await page.getByRole('checkbox', { name: 'Select Plant room' }).press('Space');
+  await expect(words(page, '3 selected')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Assign selected').click();
+
+  await expect(dialog(page)).toContainText("Tom Okafor's tablet last synced");
+  await expect(dialog(page)).toContainText(
+    '1 of the 2 projects ready offline. 3 items were waiting',
+  );
+  await button(dialog(page), 'Reassign').click();
+  await expect(dialog(page)).toContainText('Choose a technician');
+  await option(page, 'Bea Novak 1 open project').click();
+  await button(dialog(page), 'Reassign').click();
+
+  await expect(cards(page, 'project', 'Bea Novak')).toHaveCount(4);
+  await expect(button(page, 'Assign selected')).toBeHidden();
+  for (const project of [site.project, late, today, draft]) {
+    expect(await stored(firm, project)).toMatchObject({ technicianId: bea.id, status: 'assigned' });
+  }
+});
+
+test('a ticked project that a filter hides is left alone', async ({ page, firm, site }) => {
+  const { bea, late, draft } = await addWeek(firm, site);
+  await signIn(page, firm.planner);
+  await page.getByRole('checkbox', { name: 'Select Plant room' }).click();
+  await page.getByRole('checkbox', { name: 'Select Survey' }).click();
+  await option(page, 'Draft').click();
+  await expect(words(page, '1 selected')).toBeVisible();
+  await button(page, 'Assign selected').click();
+  await option(page, 'Bea Novak').click();
+  await button(dialog(page), 'Assign').click();
+  await expect(words(page, 'No projects match')).toBeVisible();
+  expect((await stored(firm, draft)).technicianId).toBe(bea.id);
+  expect((await stored(firm, late)).technicianId).toBe(site.technician.id);
+});
+
+test('a project shows whether it has arrived, and who reassigned it', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await firm.addUser({ name: 'Bea Novak' });
+  await firm.addEntry(site);
+  await reportTablet(site, 2);
+  await signIn(page, firm.planner, `/projects/${site.project.id}`);
+  await expect(page.getByRole('main')).toContainText(/Ready offline.*Waiting then2 items/);
+
+  await button(page, 'Reassign').click();
+  await expect(dialog(page)).toContainText(
+    'It had the project ready offline. 2 items were waiting',
+  );
+  // Work has started, so Nobody is not on offer.
+  await expect(dialog(page).getByRole('radio')).toHaveText([/Bea Novak/]);
+  await option(page, 'Bea Novak').click();
+  await button(dialog(page), 'Reassign').click();
+
+  await expect(page.getByRole('main')).toContainText(/Not arrived yet.*Never.*In progress/);
+  await expect(page.getByTestId('assignment')).toHaveText([
+    /Assigned to Bea NovakBy Priya Shah, \d/,
+    /Assigned to Tom OkaforBy Priya Shah, \d/,
+  ]);
+});
+
+test('two planners who edit different fields of one project both keep their change', async ({
+  page,
+  firm,
+  site,
+  openAs,
+}) => {
+  const bea = await firm.addUser({ name: 'Bea Novak' });
+  const address = `/project-form/${site.project.id}`;
+  const colleague = await openAs(await firm.addUser({ role: 'planner' }), { address });
+  await signIn(page, firm.planner, address);
+  await fill(page, { Title: 'Riser sealing, east core', 'Planned date': '2031-03-04' });
+  await fill(colleague, { Instructions: 'Bring a ladder.', Technician: { value: bea.id } });
+  await expect(words(colleague, "Tom Okafor's tablet has never synced")).toBeVisible();
+
+  for (const planner of [colleague, page]) {
+    await button(planner, 'Save').click();
+    await expectTitle(planner, 'Projects');
+  }
+  expect(await stored(firm, site.project)).toMatchObject({
+    title: 'Riser sealing, east core',
+    plannedDate: '2031-03-04',
+    instructions: 'Bring a ladder.',
+    technicianId: bea.id,
+  });
+});
+
+test('a draft can be deleted until it has been assigned', async ({ page, firm, site }) => {
+  await signIn(page, firm.planner);
+  await button(page, 'New project').click();
+  await fillAndSave(page, { Title: 'Survey', Building: { value: site.building.id } });
+  await expect(words(page, 'Needs someone')).toBeVisible();
+  await button(page, 'Edit project').click();
+  await button(page, 'Delete').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(cards(page, 'project')).toHaveText([/Riser sealing/]);
+
+  await button(page, 'Reassign: Riser sealing').click();
+  await option(page, 'Nobody').click();
+  await button(dialog(page), 'Reassign').click();
+  await cards(page, 'project').getByText('Draft').click();
+  await button(page, 'Edit project').click();
+  await expect(field(page, 'Building')).toBeDisabled();
+  await expect(button(page, 'Delete')).toBeHidden();
+});
+
+test('a done project is reopened, and then cannot be left without a technician', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await firm.addEntry(site, { status: 'finished' });
+  await site.technician.api.post(`/projects/${site.project.id}/complete`);
+  await signIn(page, firm.planner, `/projects/${site.project.id}`);
+  await button(page, 'Reopen').click();
+  await button(dialog(page), 'Reopen').click();
+  await expect(page.getByRole('main')).toContainText('In progress');
+
+  await button(page, 'Edit project').click();
+  await fillAndSave(page, { Technician: { label: 'Nobody' } });
+  await expect(words(page, 'Work has started, so the project needs a technician')).toBeVisible();
+});
