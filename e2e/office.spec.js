@@ -264,7 +264,7 @@ test('every office screen has an address, passes axe and shows markup as text', 
   }
 
   await signIn(page, firm.planner);
-  await button(page, `Reassign: ${markup}`).click();
+  await page.getByRole('button', { name: `Reassign: ${markup}` }).click();
   await expect(dialog(page).getByRole('heading')).toHaveText(`Reassign ${markup}`);
   await expect(dialog(page)).toContainText(`${markup}'s tablet has never synced`);
   await expectSound();

@@ -203,7 +203,7 @@ test('a draft can be deleted until it has been assigned', async ({ page, firm, s
   await button(dialog(page), 'Delete').click();
   await expect(cards(page, 'project')).toHaveText([/Riser sealing/]);
 
-  await button(page, 'Reassign: Riser sealing').click();
+  await page.getByRole('button', { name: 'Reassign: Riser sealing' }).click();
   await option(page, 'Nobody').click();
   await button(dialog(page), 'Reassign').click();
   await cards(page, 'project').getByText('Draft').click();

@@ -24,13 +24,11 @@ function TechnicianCell({ project, assign }) {
   );
   if (!assign) return <View style={styles.technician}>{name}</View>;
   return (
-    <Touchable
-      aria-label={assign.label}
-      style={[styles.technician, styles.assignable]}
-      onPress={assign.onPress}
-    >
+    <Touchable style={[styles.technician, styles.assignable]} onPress={assign.onPress}>
       {name}
-      <Icon name={assign.icon} color={colours.primary} />
+      <View role="img" aria-label={assign.label}>
+        <Icon name={assign.icon} color={colours.primary} />
+      </View>
     </Touchable>
   );
 }
