@@ -8,6 +8,7 @@ import {
   fill,
   fillAndSave,
   fromToday,
+  openSection,
   reportTablet,
   textsInOrder,
   words,
@@ -191,6 +192,31 @@ test('two planners who edit different fields of one project both keep their chan
     instructions: 'Bring a ladder.',
     technicianId: bea.id,
   });
+});
+
+test('a form keeps a building or technician that its picker has not listed', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await firm.addUser({ name: 'Bea Novak' });
+  await firm.planner.api.patch(`/users/${site.technician.id}`, { active: false });
+  await signIn(page, firm.planner, `/project-form/${site.project.id}`);
+  await expect(field(page, 'Technician')).toContainText(/Tom Okafor · not active.*Bea Novak/);
+  await fillAndSave(page, { Title: 'Risers' });
+  await expect(cards(page, 'project', 'Risers')).toContainText('Tom Okafor');
+
+  // The buildings that the first form listed are still cached, without this one.
+  const annexe = await firm.addBuilding(site.organisation, { name: 'Annexe' });
+  await openSection(page, 'Organisations');
+  await cards(page, 'organisation').click();
+  await cards(page, 'building', 'Annexe').click();
+  await openSection(page, 'Projects');
+  await button(page, 'New project').click();
+  await fillAndSave(page, { Title: 'Survey' });
+  await expectTitle(page, 'Survey');
+  const { items } = await firm.planner.api.get(`/projects?buildingId=${annexe.id}`);
+  expect(items).toMatchObject([{ title: 'Survey' }]);
 });
 
 test('a draft can be deleted until it has been assigned', async ({ page, firm, site }) => {

@@ -12,7 +12,9 @@ import { HandoverWarning } from './HandoverWarning';
 function TechnicianField({ project }) {
   const { t } = useTranslation('office');
   const field = useFormField('technicianId');
-  const { technicianId, technicianName } = project;
+  const { technicianId, technicianName: name } = project;
+  const withWorkload = (each) =>
+    `${each.name} · ${t('projects.workload', { count: each.openProjectCount })}`;
   return (
     <>
       <RecordSelect
@@ -20,10 +22,13 @@ function TechnicianField({ project }) {
         label={t('project.technician')}
         placeholder={t('projects.nobody')}
         query={useActiveTechnicians()}
-        labelOf={({ name, openProjectCount: count }) =>
-          `${name} · ${t('projects.workload', { count })}`
+        labelOf={withWorkload}
+        present={
+          technicianId && {
+            value: technicianId,
+            label: project.needsTechnician ? t('projects.notActive', { name }) : name,
+          }
         }
-        present={technicianId && { value: technicianId, label: technicianName }}
         hint={!field.value && t('projects.draftHint')}
         whenNone={t('assign.noTechnicians')}
       />
