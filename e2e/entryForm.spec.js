@@ -15,11 +15,14 @@ import {
   expect,
   expectAccessible,
   photoFile,
+  pointIn,
   PORTRAIT,
   test,
   untilHeldOffline,
 } from './support/index.js';
 import { expectPins, pinLayer } from './support/plan.js';
+
+const DOUBLE_TAP_GAP_MS = 150;
 
 const choice = (page, name) => entryForm(page).getByRole('radio', { name, exact: true });
 const dialogButton = (page, name) => page.getByRole('dialog').getByRole('button', { name });
@@ -185,7 +188,10 @@ test('a draft survives a reload, and closing it asks first', async ({ page, site
 test('a double tap on Save makes one entry', async ({ page, firm, site }) => {
   await openPlanAs(page, site);
   await startEntry(page);
-  await formButton(page, 'Save').dblclick();
+  const { x, y } = await pointIn(formButton(page, 'Save'));
+  await page.touchscreen.tap(x, y);
+  await page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+  await page.touchscreen.tap(x, y);
   await expectInOffice(firm, site, (entry) => entry.status, ['open']);
   await expectSynced(page);
   await expect(page.getByRole('img', { name: /with 1 pin$/ })).toBeVisible();
@@ -230,6 +236,36 @@ test('a done project is read-only until the office sends an entry back', async (
   await expect(entryForm(page).getByText('Gap at the top')).toBeVisible();
   await takePhoto(page, 'After');
   await expect(entryForm(page).getByText('Gap at the top')).toBeHidden();
+});
+
+test('work in hand when the project is completed is held for review', async ({ page, firm, site }) => {
+  await openPlanAs(page, site, await firm.addEntry(site, { status: 'finished' }));
+  await formField(page, 'Note').fill('One more thing');
+  await site.technician.api.post(`/projects/${site.project.id}/complete`);
+  await page.reload();
+  await expect(entryForm(page).getByText(/goes to the office for review/)).toBeVisible();
+  await saveEntry(page);
+  const heldNotes = async () => (await firm.planner.api.get('/held-work')).items.map((item) => item.fields.note);
+  await expect.poll(heldNotes).toEqual(['One more thing']);
+});
+
+test.describe('a refused entry', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('shows the reason at its field, and goes up once corrected', async ({ page, firm, site }) => {
+    // The form and the server share their rules, so the request is spoilt on its way.
+    await page.route('**/sync/changes', (route) => route.continue({ postData: route.request().postData().replace('"sizeMm":77', '"sizeMm":0') }));
+    await openPlanAs(page, site);
+    await startEntry(page);
+    await formField(page, 'Size').fill('77');
+    await takePhoto(page, 'Before');
+    await expect(entryForm(page).getByText('The office did not accept this entry')).toBeVisible();
+    await expect(formField(page, 'Size')).toHaveAttribute('aria-invalid', 'true');
+
+    await formField(page, 'Size').fill('80');
+    await saveEntry(page);
+    await expectInOffice(firm, site, (e) => [e.sizeMm, e.status], [[80, 'before_taken']]);
+  });
 });
 
 for (const viewport of [PORTRAIT, { width: 390, height: 844 }]) {

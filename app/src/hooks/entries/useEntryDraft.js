@@ -43,6 +43,7 @@ export function useDraftView(draft) {
     pin,
     details: detailsOf(state),
     photos: photosOf(state),
+    hasUnsavedWork: hasUnsavedWork(state),
     hasUnsavedPhoto: Object.keys(photos).length > 0,
     isMoved: Boolean(entry) && ['floorPlanId', 'x', 'y'].some((name) => pin[name] !== entry[name]),
     isGone: !entry && Boolean(start.floorPlanId),

@@ -52,7 +52,9 @@ export function EntryForm({ draft, project, entryId, isWide, onClose, onMovePin 
   const { confirm, confirmation } = useConfirm();
   const view = useDraftView(draft);
   const { entry, pin, canDelete } = view;
-  const readOnly = project.status === 'done';
+  const isDone = project.status === 'done';
+  // Work begun before the project closed can still be saved, for the office to review.
+  const readOnly = isDone && !view.hasUnsavedWork;
 
   async function save() {
     if (!(await draft.save())) return;
@@ -83,7 +85,7 @@ export function EntryForm({ draft, project, entryId, isWide, onClose, onMovePin 
     onClose();
   }
 
-  const notices = <OfficeNotices view={view} readOnly={readOnly} />;
+  const notices = <OfficeNotices view={view} isDone={isDone} />;
   return (
     <Form
       schema={entryDetailsSchema}

@@ -6,12 +6,12 @@ import { styles } from '../../../styles/entryPanelStyles';
 import { draftProblemMessage } from '../../../utils/draftProblem';
 
 /** What the office has said or done about this entry. */
-export function OfficeNotices({ view: { entry, isGone }, readOnly }) {
+export function OfficeNotices({ view: { entry, isGone, hasUnsavedWork }, isDone }) {
   const { t } = useTranslation('entry');
   const { failure, sentBack } = entry ?? {};
   return (
     <>
-      {readOnly && <Notice icon="lock-outline" message={t('notice.readOnly')} />}
+      {isDone && <Notice icon="lock-outline" message={t(hasUnsavedWork ? 'notice.late' : 'notice.readOnly')} />}
       {isGone && <Notice tone="warning" message={t('notice.gone')} />}
       {failure && <Notice tone="danger" title={t('notice.refused')} message={failure.message} />}
       {sentBack && (
