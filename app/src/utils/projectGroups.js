@@ -45,7 +45,7 @@ export const isHeading = (row) => 'projects' in row;
 /** A done project is read-only until it is reopened. */
 export const isAssignable = (project) => project.status !== 'done';
 
-/** What the tablet of each technician among `projects` last said about them. */
+/** What the tablet of each technician among `projects` last said about them, most waiting first. */
 export function tabletsOf(projects) {
   const tablets = new Map();
   for (const { technicianId: id, technicianName: name, arrival } of projects) {
@@ -57,5 +57,5 @@ export function tabletsOf(projects) {
     tablet.lastSyncAt ??= arrival?.lastSyncAt;
     tablets.set(id, tablet);
   }
-  return [...tablets.values()];
+  return [...tablets.values()].sort((a, b) => b.waiting - a.waiting);
 }

@@ -17,11 +17,12 @@ function describe({ name, lastSyncAt, projectCount, readyCount, waiting }, t) {
 export function TabletWarning({ tablets }) {
   const { t } = useTranslation('office');
   const mayHoldWork = tablets.some(({ readyCount, waiting }) => readyCount > 0 || waiting > 0);
+  const bullet = tablets.length > 1 ? '• ' : '';
   return (
     <Notice
       tone={mayHoldWork ? 'warning' : 'info'}
       title={mayHoldWork && t('tablet.title')}
-      message={tablets.map((tablet) => describe(tablet, t)).join('\n')}
+      message={tablets.map((tablet) => bullet + describe(tablet, t)).join('\n')}
     />
   );
 }
