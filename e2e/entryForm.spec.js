@@ -238,23 +238,34 @@ test('a done project is read-only until the office sends an entry back', async (
   await expect(entryForm(page).getByText('Gap at the top')).toBeHidden();
 });
 
-test('work in hand when the project is completed is held for review', async ({ page, firm, site }) => {
+test('work in hand when the project is completed is held for review', async ({
+  page,
+  firm,
+  site,
+}) => {
   await openPlanAs(page, site, await firm.addEntry(site, { status: 'finished' }));
   await formField(page, 'Note').fill('One more thing');
   await site.technician.api.post(`/projects/${site.project.id}/complete`);
   await page.reload();
   await expect(entryForm(page).getByText(/goes to the office for review/)).toBeVisible();
   await saveEntry(page);
-  const heldNotes = async () => (await firm.planner.api.get('/held-work')).items.map((item) => item.fields.note);
+  const heldNotes = async () =>
+    (await firm.planner.api.get('/held-work')).items.map((item) => item.fields.note);
   await expect.poll(heldNotes).toEqual(['One more thing']);
 });
 
 test.describe('a refused entry', () => {
   test.use({ serviceWorkers: 'block' });
 
-  test('shows the reason at its field, and goes up once corrected', async ({ page, firm, site }) => {
+  test('shows the reason at its field, and goes up once corrected', async ({
+    page,
+    firm,
+    site,
+  }) => {
     // The form and the server share their rules, so the request is spoilt on its way.
-    await page.route('**/sync/changes', (route) => route.continue({ postData: route.request().postData().replace('"sizeMm":77', '"sizeMm":0') }));
+    await page.route('**/sync/changes', (route) =>
+      route.continue({ postData: route.request().postData().replace('"sizeMm":77', '"sizeMm":0') }),
+    );
     await openPlanAs(page, site);
     await startEntry(page);
     await formField(page, 'Size').fill('77');

@@ -176,6 +176,17 @@ for (const [name, act] of Object.entries(MEANWHILE)) {
   });
 }
 
+test('a Save that waited for its photo leaves the next form open', async ({ page, firm, site }) => {
+  await openPlanAs(page, site);
+  await startEntry(page);
+  await takeSlowPhoto(page);
+  await formButton(page, 'Save').tap();
+  await startEntry(page, 0.2, 0.6);
+  await page.evaluate(() => window.letDecode());
+  await expectInOffice(firm, site, (entry) => entry.status, ['before_taken']);
+  await expect(entryForm(page).getByText('New entry')).toBeVisible();
+});
+
 test('a photo being resized when the app closes is saved at the next start', async ({
   page,
   firm,

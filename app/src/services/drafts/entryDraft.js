@@ -144,6 +144,7 @@ export function createEntryDraft({ tablet, camera, projectId, entryId, initial, 
     takePhoto: action('photo', captures.take),
     resumePhoto: action('photo', captures.resume),
     abandonPhoto: action('photo', captures.abandon),
+    saveStagedPhotos,
     dismissProblem: () => update({ problem: null }),
     discard: action('draft', discard),
 

@@ -53,7 +53,9 @@ export function createEntryDrafts({ tablet, camera, onUnattended }) {
     (await tablet.drafts.list(projectId)).map((row) => row.value).reverse();
 
   async function resumeAll() {
-    const interrupted = (await records()).filter((record) => !isEmpty(record.captures));
+    const interrupted = (await records()).filter(
+      ({ captures, photos }) => !isEmpty({ ...captures, ...photos }),
+    );
     if (interrupted.length === 0) return;
     const asset = await camera.pendingPicture();
     const times = interrupted.flatMap((record) => Object.values(record.captures).map((c) => c.at));
@@ -63,6 +65,7 @@ export function createEntryDrafts({ tablet, camera, onUnattended }) {
       for (const [slot, { at }] of Object.entries(captures)) {
         draft.resumePhoto(slot, at === lastOpened ? asset : null);
       }
+      if (isEmpty(captures)) draft.saveStagedPhotos();
       release();
     }
   }

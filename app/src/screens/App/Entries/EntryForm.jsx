@@ -27,9 +27,9 @@ const DESTROY = { icon: 'delete', tone: 'danger' };
 /** The server's word on a field stands until the person changes that field. */
 function refusedFields(entry, typed) {
   const refused = Object.entries(entry?.failure?.fields ?? {});
-  return Object.fromEntries(
-    refused.filter(([name]) => name in typed && typed[name] === entry[name]),
-  );
+  const isUnchanged = ([name]) =>
+    name in typed && `${typed[name] ?? ''}` === `${entry[name] ?? ''}`;
+  return Object.fromEntries(refused.filter(isUnchanged));
 }
 
 function Details({ draft, view, entryId, readOnly }) {

@@ -11,7 +11,12 @@ export function OfficeNotices({ view: { entry, isGone, hasUnsavedWork }, isDone 
   const { failure, sentBack } = entry ?? {};
   return (
     <>
-      {isDone && <Notice icon="lock-outline" message={t(hasUnsavedWork ? 'notice.late' : 'notice.readOnly')} />}
+      {isDone && (
+        <Notice
+          icon="lock-outline"
+          message={t(hasUnsavedWork ? 'notice.late' : 'notice.readOnly')}
+        />
+      )}
       {isGone && <Notice tone="warning" message={t('notice.gone')} />}
       {failure && <Notice tone="danger" title={t('notice.refused')} message={failure.message} />}
       {sentBack && (

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
@@ -25,8 +25,13 @@ export function EntryPanel({ project, entryId, pin, onClose, onMovePin }) {
     if (floorPlanId) draft?.placePin({ floorPlanId, x, y, planRevision });
   }, [draft, floorPlanId, x, y, planRevision]);
 
+  // Save and Close wait for a photo, and by then another entry's form may have taken this place.
+  const panel = useRef(null);
+  const closeIfStillOpen = () => panel.current && onClose();
+
   return (
     <View
+      ref={panel}
       testID="entry-form"
       role="region"
       aria-label={t('form')}
@@ -39,7 +44,7 @@ export function EntryPanel({ project, entryId, pin, onClose, onMovePin }) {
           project={project}
           entryId={entryId}
           isWide={size?.width >= TWO_COLUMNS_FROM}
-          onClose={onClose}
+          onClose={closeIfStillOpen}
           onMovePin={onMovePin}
         />
       )}
