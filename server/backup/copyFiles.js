@@ -34,7 +34,7 @@ export async function copyFiles(db, { from, to, isWanted = () => true }) {
 
   for await (const rows of batchesOf(db, 'files')) {
     count += rows.length;
-    await limit.map(rows.filter(isWanted), copy);
+    await Promise.all(rows.filter(isWanted).map((row) => limit(copy, row)));
   }
   return { count, faults };
 }

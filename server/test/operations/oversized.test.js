@@ -50,7 +50,7 @@ test('each oversized input is refused, and the server carries on', async (t) => 
   const storedAtStart = await storedFiles();
 
   function refuses(what, route, message, makeRequest) {
-    return t.test(`${route.split('/')[1]}: ${what}`, TIME_CAP, async () => {
+    return t.test(`${route.replace(/[\da-f-]{36}/, ':id')}: ${what}`, TIME_CAP, async () => {
       const { headers, payload } = await makeRequest();
       const caller = route.startsWith('/entries') ? site.technician : firm.planner;
       const request = http.request(`${server.url}/api${route}`, {
