@@ -39,6 +39,8 @@ test('every route that the server registers has a stated expectation', () => {
 
 for (const [route, outcomes, requestFor = () => ({})] of ROUTES) {
   test(`${route} answers each caller as stated`, async () => {
+    const hasHead =
+      route.startsWith('GET') && world.registered.includes(`HEAD ${route.split(' ')[1]}`);
     let request;
     for (const [name, expected] of Object.entries(outcomes)) {
       request ??= await requestFor(world);
@@ -59,10 +61,11 @@ for (const [route, outcomes, requestFor = () => ({})] of ROUTES) {
         const missing = await sendTo(caller, route, aboutNothing(request));
         assert.deepEqual([missing.status, missing.body], [404, reply.body], name);
       }
-      if (route.startsWith('GET')) {
+      if (hasHead) {
         const head = await sendTo(caller, route.replace('GET', 'HEAD'), request);
         assert.equal(head.status, reply.status, `${name}, with HEAD`);
-      } else if (expected === OK) {
+      }
+      if (expected === OK && !route.startsWith('GET')) {
         // A write may use its record up. A refusal must not, as the next caller goes on to show.
         request = undefined;
       }

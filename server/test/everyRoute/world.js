@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import sharp from 'sharp';
 import { PLAN_FORM } from '#rules/limits';
 import { jpeg, multipartBody, ok, planPicture, startFirm } from '../support/index.js';
@@ -8,7 +9,7 @@ export const HELD_NOTE = 'Sent after reassignment';
 
 const tiledPicture = () =>
   sharp({
-    create: { width: PLAN_FORM.baseSidePx + 99, height: 64, channels: 3, background: 'red' },
+    create: { width: PLAN_FORM.detailSidePx, height: 64, channels: 3, background: 'red' },
   })
     .png()
     .toBuffer();
@@ -16,12 +17,14 @@ const tiledPicture = () =>
 /** A firm with one of every record, the routes that its server registered, and ways to add more. */
 export async function startWorld() {
   const registered = [];
-  const firm = await startFirm({
-    prepare: (app) =>
-      app.addHook('onRoute', ({ method, url }) => {
-        registered.push(...[method].flat().map((one) => `${one} ${url.replace(/^\/api/, '')}`));
-      }),
-  });
+  // createApp hands the server over with its routes already in it, too late for this hook.
+  const watch = ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => {
+      registered.push(...[method].flat().map((one) => `${one} ${url.replace(/^\/api/, '')}`));
+    });
+  subscribe('fastify.initialization', watch);
+  const firm = await startFirm();
+  unsubscribe('fastify.initialization', watch);
   const { admin, planner, technician } = firm;
   const site = await firm.addSite();
   const buildingId = site.building.id;
