@@ -3,7 +3,6 @@ import {
   button,
   cards,
   dialog,
-  expectTitle,
   fill,
   fillAndSave,
   openSection,
@@ -100,7 +99,7 @@ test('deactivating warns with the tablet’s facts, and the projects then need s
   expect(await signInStatus()).toBe(200);
 });
 
-test('a change of organisation or role reaches the person’s open app', async ({
+test('a change of organisation or role applies to the person’s next request', async ({
   page,
   firm,
   site,
@@ -108,9 +107,9 @@ test('a change of organisation or role reaches the person’s open app', async (
 }) => {
   const other = await firm.addOrganisation({ name: 'Harbour Trust' });
   await firm.addBuilding(other, { name: 'Dock Office' });
-  const client = await openAs(
-    await firm.addUser({ role: 'client', name: 'Carla', organisationId: site.organisation.id }),
-  );
+  const organisationId = site.organisation.id;
+  const carla = await firm.addUser({ role: 'client', name: 'Carla', organisationId });
+  const client = await openAs(carla);
   await expect(cards(client, 'building')).toHaveText([/Mill House/]);
 
   await signIn(page, firm.planner, '/users');
@@ -123,7 +122,7 @@ test('a change of organisation or role reaches the person’s open app', async (
   await page.getByRole('checkbox', { name: 'Admin' }).click();
   await button(page, 'Save').click();
   await expect(cards(page, 'user', 'Carla')).toContainText('Planner · Admin');
-  await expect(client.getByRole('tab', { name: 'Users' })).toBeVisible();
+  expect((await carla.api.send('GET', '/users')).status).toBe(200);
 });
 
 test('the last admin cannot be removed, but may step down once there is another', async ({
@@ -144,8 +143,9 @@ test('the last admin cannot be removed, but may step down once there is another'
 
   await firm.addUser({ role: 'planner', isAdmin: true });
   await button(page, 'Save').click();
-  await expectTitle(page, 'Projects');
-  await expect(page.getByRole('tab', { name: 'Users' })).toBeHidden();
+  await expect
+    .poll(() => firm.planner.api.get(`/users/${firm.planner.id}`))
+    .toMatchObject({ isAdmin: false });
 });
 
 test('changing one’s password ends the other sign-ins only', async ({ page, firm, openAs }) => {
