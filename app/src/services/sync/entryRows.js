@@ -27,7 +27,8 @@ export const withCopy = (row, entry) => ({
   deleted: false,
 });
 
-export const asDeleted = (row) => ({ ...row, server: null, deleted: true });
+/** Only a pull with a later `version` than this can bring the entry back. */
+export const asDeleted = (row, version) => ({ ...row, server: null, version, deleted: true });
 
 /** Pulls and acknowledgements overtake one another, so a copy may be older than the row's. */
 export const isNewer = (entry, row) => entry.version > row.version;

@@ -24,7 +24,7 @@ export function outcomeOfError(item, status, body) {
   return refused(item, reason, { status, body, ownFault: FAULTS_OF_THE_ITEM.includes(status) });
 }
 
-const copyIn = ({ item, body }) => (item.kind === 'photo' ? body.entry : body.version && body);
+const copyIn = ({ item, body }) => (item.kind === 'photo' ? body.entry : body.label && body);
 
 async function acceptProjectAnswer(tx, { item, body }) {
   if (!body.status) return;
@@ -44,8 +44,10 @@ function acceptCopy(tx, outcome) {
 
 async function acceptDelete(tx, { item, body }) {
   tx.dequeue(itemsOf(tx.queue, item.entryId));
-  if (body.held) return;
-  tx.putRow(asDeleted(tx.row(item.entryId)));
+  const row = tx.row(item.entryId);
+  // Since this delete, a planner may have brought the entry back.
+  if (!body.deleted || body.version < row.version) return;
+  tx.putRow(asDeleted(row, body.version));
   await forgetSentWork(tx, [item.entryId]);
 }
 
@@ -54,8 +56,8 @@ async function storeAcknowledged(tx, outcomes, { now, at }) {
   await tx.loadRows(items.map((item) => item.entryId));
   tx.dequeue(items);
   for (const outcome of outcomes) {
+    if (outcome.item.kind === 'delete') await acceptDelete(tx, outcome);
     if (!outcome.item.entryId) await acceptProjectAnswer(tx, outcome);
-    else if (outcome.item.kind === 'delete') await acceptDelete(tx, outcome);
     else acceptCopy(tx, outcome);
   }
   await recordSentWork(

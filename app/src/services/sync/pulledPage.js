@@ -1,4 +1,5 @@
 import { asDeleted, isNewer, newRow, withCopy } from './entryRows.js';
+import { makeDue } from './queueActions.js';
 import { forgetSentWork } from './sentWork.js';
 
 /** What a technician would want to hear has changed. */
@@ -50,6 +51,12 @@ export async function storeProjects(tx, projects) {
     { files: JSON.stringify(projects.flatMap(planFilesOf)) },
   );
   for (const { id } of projects) tx.touch({ projectId: id });
+  // Work that was refused for want of its project can go now.
+  const arrivedIds = new Set(JSON.parse(ids).filter((id) => !storedById.get(id)?.server));
+  makeDue(
+    tx,
+    tx.queue.filter((item) => arrivedIds.has(item.projectId)),
+  );
   tx.setState({ projectIds: [...new Set([...tx.state.projectIds, ...JSON.parse(ids)])] });
 }
 
@@ -74,7 +81,7 @@ export async function storeEntries(tx, { entries, deletedEntryIds }, labelCode) 
     if (isCurrent || isNewer(entry, row)) tx.putRow(withCopy(row, entry));
   }
   const deletedIds = deletedEntryIds.filter((id) => tx.row(id));
-  for (const id of deletedIds) tx.putRow(asDeleted(tx.row(id)));
+  for (const id of deletedIds) tx.putRow(asDeleted(tx.row(id), 0));
   if (deletedIds.length > 0) await forgetSentWork(tx, deletedIds);
   passUsedLabels(tx, entries, labelCode);
 }
