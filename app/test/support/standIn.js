@@ -20,7 +20,13 @@ export async function startStandIn() {
     setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs),
     clearTimeout: (timer) => timers.clearTimeout(timer),
   };
-  const firm = await startFirm({ clock });
+  // The API's own Fastify instance, which can sign tokens.
+  let api;
+  const prepare = (app) =>
+    app.addHook('onRequest', async (request) => {
+      api = request.server;
+    });
+  const firm = await startFirm({ clock, prepare });
   const network = createNetwork(firm.transport);
   const switches = new Set();
   const requests = [];
@@ -39,11 +45,14 @@ export async function startStandIn() {
     return () => switches.delete(setting);
   }
 
-  async function putBack(tx, backup) {
-    for (const table of TABLES.toReversed()) await tx.deleteFrom(table).execute();
-    for (const [table, rows] of backup) {
-      for (const row of rows) await tx.insertInto(table).values(row).execute();
-    }
+  async function restore(backup) {
+    await write(firm.db, async (tx) => {
+      for (const table of TABLES.toReversed()) await tx.deleteFrom(table).execute();
+      for (const [table, rows] of backup) {
+        for (const row of rows) await tx.insertInto(table).values(row).execute();
+      }
+    });
+    await startNewEpoch(firm.db);
   }
 
   return {
@@ -79,7 +88,7 @@ export async function startStandIn() {
     signIn: ({ id }) =>
       write(firm.db, async (tx) => {
         const users = tx.selectFrom('users').selectAll();
-        return startSession(firm.app, tx, await users.where('id', '=', id).executeTakeFirst());
+        return startSession(api, tx, await users.where('id', '=', id).executeTakeFirst());
       }),
 
     async backUp() {
@@ -90,9 +99,14 @@ export async function startStandIn() {
       return Promise.all(TABLES.map(rowsOf));
     },
 
-    async restore(backup) {
-      await write(firm.db, (tx) => putBack(tx, backup));
-      await startNewEpoch(firm.db);
+    restore,
+
+    /** Starts over from a backup, at the first moment and with every switch off. */
+    async reset(backup) {
+      timers.reset();
+      switches.clear();
+      requests.length = 0;
+      await restore(backup);
     },
 
     close: firm.close,

@@ -56,8 +56,7 @@ function createAir({ clock, network }, fates) {
 export async function createWorld(stage, fates) {
   const { standIn, technicians } = stage;
   const { firm } = standIn;
-  standIn.timers.reset();
-  await standIn.restore(stage.backup);
+  await standIn.reset(stage.backup);
   for (const key of firm.files.keys()) if (!stage.fileKeys.has(key)) await firm.files.remove(key);
 
   let serial = 0;
