@@ -74,7 +74,8 @@ export async function startStandIn() {
     async advance(ms) {
       await network.settle();
       let isOver = false;
-      timers.setTimeout(() => (isOver = true), ms);
+      // The second timer lets the others that are due at the very end go first.
+      timers.setTimeout(() => timers.setTimeout(() => (isOver = true), 0), ms);
       while (!isOver) {
         timers.next();
         await network.settle();
