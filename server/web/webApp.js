@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { contentPolicy } from './contentPolicy.js';
 
-const WEB_BUILD = path.resolve(import.meta.dirname, '../../web');
+export const WEB_BUILD = path.resolve(import.meta.dirname, '../../web');
 
 // The export puts a hash of the contents in the names of the files in these folders.
 const HASHED = /^\/(_expo\/static|assets)\//;
