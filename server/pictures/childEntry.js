@@ -10,3 +10,7 @@ process.once('message', async ({ moduleUrl, name, input }) => {
     process.send({ refused: error.code });
   }
 });
+
+// A terminal or a service manager signals the whole group, but a stopping server first finishes
+// its requests. It ends this process itself.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

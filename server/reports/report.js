@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { SLOTS } from '#rules/vocabulary';
 import { groupBy } from '../buildings/queries.js';
 import { drawCover } from './cover.js';
 import { drawEntry } from './entryBlock.js';
@@ -15,13 +14,11 @@ const TYPICAL_BYTES = { plans: 800_000, entry: 150_000 };
 export const expectedBytes = ({ entryCount }) =>
   TYPICAL_BYTES.plans + entryCount * TYPICAL_BYTES.entry;
 
-async function printedPhotos(app, entry) {
-  const jpegs = {};
-  for (const slot of SLOTS) {
-    const photo = entry[`${slot}Photo`];
-    jpegs[slot] = photo && (await printedPhoto(app, photo));
-  }
-  return jpegs;
+async function printedPhotos(app, { beforePhoto, afterPhoto }) {
+  const [before, after] = await Promise.all(
+    [beforePhoto, afterPhoto].map((photo) => photo && printedPhoto(app, photo)),
+  );
+  return { before, after };
 }
 
 /** Draws the report, pausing after each sheet and each entry. */

@@ -139,6 +139,11 @@ describe('the drawing process', () => {
     await assert.rejects(endless, { status: 413, message: /60 seconds/ });
   });
 
+  test('finishes its job when the server is told to stop', async () => {
+    const signalled = job("process.kill(process.pid, 'SIGTERM'); return 'drawn'");
+    assert.equal(await runInChild(signalled, 'job', null), 'drawn');
+  });
+
   test('gives a refusal when the system ends it for its memory', async () => {
     const ended = runInChild(job("process.kill(process.pid, 'SIGKILL')"), 'job', null);
     await assert.rejects(ended, { status: 413, code: 'render_too_heavy' });
