@@ -280,7 +280,7 @@ test.describe('a refused entry', () => {
 });
 
 for (const viewport of [PORTRAIT, { width: 390, height: 844 }]) {
-  test(`the slots and actions need no scrolling at ${viewport.width} wide`, async ({
+  test(`slots, actions and errors need no scrolling at ${viewport.width} wide`, async ({
     page,
     site,
   }) => {
@@ -291,5 +291,11 @@ for (const viewport of [PORTRAIT, { width: 390, height: 844 }]) {
       await expect(formButton(page, name)).toBeInViewport({ ratio: 0.99 });
       expect((await formButton(page, name).boundingBox()).height).toBeGreaterThanOrEqual(56);
     }
+
+    await formField(page, 'Fire rating').fill('45');
+    await formField(page, 'Note').fill('The last field');
+    await formButton(page, 'Take Before photo').scrollIntoViewIfNeeded();
+    await formButton(page, 'Save').tap();
+    await expect(entryForm(page).getByText('Choose 30, 60, 90 or 120')).toBeInViewport();
   });
 }

@@ -5,9 +5,6 @@ import { formatDateTime } from '../../utils/format';
 import { formatCaptureTime } from '../../utils/photoTime';
 import { Text } from '../atoms/Text';
 
-// In groups, so that it wraps and can be compared by eye.
-const grouped = (hash) => hash.match(/.{8}/g).join(' ');
-
 export function PhotoProvenance({ photo }) {
   const { t } = useTranslation('entry');
   const lines = [
@@ -25,11 +22,11 @@ export function PhotoProvenance({ photo }) {
           {line}
         </Text>
       ))}
-      <Text variant="note" muted selectable style={styles.hash}>
-        {t('photo.sha256', { hash: grouped(photo.sha256) })}
+      <Text variant="note" muted selectable numberOfLines={1} style={styles.hash}>
+        {t('photo.sha256', { hash: photo.sha256 })}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hash: { marginTop: space.xs, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ hash: { marginTop: space.xs, fontSize: 12 } });
