@@ -81,6 +81,8 @@ export function createApiClient({
     try {
       return await sendAs(session, config);
     } catch (error) {
+      // The person's role may have changed, which only a refresh tells the app.
+      if (session && error.code === 'forbidden') await Promise.allSettled([refresh(session)]);
       if (!session || error.status !== 401) throw error;
       await refresh(session);
       return sendAs(tokens.get(), config);

@@ -101,12 +101,13 @@ async function playHistory(stage, { signal, fates, steps }) {
 }
 
 /** Plays seeded histories, and throws with the shortest that it can find to break the promise. */
-export async function simulate({ histories, seed, shrink = true }) {
+export async function simulate({ histories, seed, shrink = true, onPlayed }) {
   const stage = await startStage();
   let saved = 0;
   try {
     const property = fc.asyncProperty(history, async (played) => {
       saved += await playHistory(stage, played);
+      onPlayed?.();
     });
     await fc.assert(property, { numRuns: histories, seed, unbiased: true, endOnFailure: !shrink });
   } finally {

@@ -26,7 +26,9 @@ async function runWorker(index) {
 }
 
 if (workers === 1) {
-  const { saved } = await simulate({ histories, seed });
+  let played = 0;
+  const onPlayed = () => ++played % 250 === 0 && console.log(`Seed ${seed}: ${played} played`);
+  const { saved } = await simulate({ histories, seed, onPlayed });
   console.log(
     `Seed ${seed}: ${histories} histories kept all ${saved} saved notes, photos and marks`,
   );
