@@ -33,7 +33,10 @@ export function openTablet({ origin, user, labelCode, api }) {
       user,
       labelCode,
       api,
-      onError: reportCrash,
+      onError(error) {
+        console.error(error);
+        reportCrash(error);
+      },
       newId: randomUUID,
       sha256,
       onWaiting(waiting) {
