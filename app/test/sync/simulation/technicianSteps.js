@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { DEFAULT_DETAILS } from '@bmf/rules/entrySchemas';
 import { canDeleteEntry } from '@bmf/rules/entryStatus';
 import { sha256, stagePhoto } from '../../support/device.js';
@@ -18,7 +19,9 @@ async function openProject({ tablet }, pick) {
 async function chooseEntry(seat, pick, isWanted = () => true) {
   const project = await openProject(seat, pick >> 3);
   if (!project) return undefined;
-  return choose((await seat.tablet.entries.list(project.id)).items.filter(isWanted), pick % 8);
+  const { items } = await seat.tablet.entries.list(project.id);
+  assert.ok(items.every(Boolean), `Tablet ${seat.index} lists an entry that was half saved`);
+  return choose(items.filter(isWanted), pick % 8);
 }
 
 const whoAndWhat = (seat, entryId) => ({ seat, userId: seat.user.id, entryId });
