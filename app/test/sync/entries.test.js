@@ -5,9 +5,9 @@ import { DEFAULT_DETAILS } from '@bmf/rules/entrySchemas';
 import { jpeg } from '../../../server/test/support/index.js';
 import { stagePhoto } from '../support/device.js';
 import { faults } from '../support/network.js';
-import { assertHas, CHANGES, DAY, PULLS, SECOND, UPLOADS, useSite } from './site.js';
+import { assertHas, CHANGES, DAY, PULLS, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
-const site = useSite();
+const site = siteForEachTest();
 
 const shown = ({ id }) => site.tablet.entries.get(id);
 const officeEdit = ({ id, projectId }, fields) =>

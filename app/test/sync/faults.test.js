@@ -6,9 +6,9 @@ import { jpeg } from '../../../server/test/support/index.js';
 import { pathOf } from '../../src/services/sync/fileRecords.js';
 import { sha256, stagePhoto } from '../support/device.js';
 import { faults } from '../support/network.js';
-import { assertHas, CHANGES, MINUTE, SECOND, UPLOADS, useSite } from './site.js';
+import { assertHas, CHANGES, MINUTE, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
-const site = useSite();
+const site = siteForEachTest();
 
 const keyOf = (photo) =>
   [...site.device.disk.files.keys()].find((key) => key.endsWith(pathOf(photoPath(photo.id))));

@@ -6,12 +6,12 @@ import { jpeg } from '../../../server/test/support/index.js';
 import { pathOf } from '../../src/services/sync/fileRecords.js';
 import { LOW_SPACE_BYTES } from '../../src/services/sync/housekeeping.js';
 import { sha256, stagePhoto } from '../support/device.js';
-import { assertHas, DAY, SECOND, UPLOADS, useSite } from './site.js';
+import { assertHas, DAY, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
 // One set of tests for a tablet's file store and a browser's.
 for (const files of ['documents', 'blobs']) {
   describe(`files as ${files}`, () => {
-    const site = useSite({ files });
+    const site = siteForEachTest({ files });
 
     const isOnDevice = async (url) =>
       (await site.device.fileStore.missing([pathOf(url)])).length === 0;

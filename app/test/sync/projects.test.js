@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sha256 } from '../support/device.js';
 import { faults } from '../support/network.js';
-import { assertHas, CHANGES, MINUTE, PULLS, SECOND, UPLOADS, useSite } from './site.js';
+import { assertHas, CHANGES, MINUTE, PULLS, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
-const site = useSite();
+const site = siteForEachTest();
 
 const PLAN_FILES = /^GET \/api\/floor-plans/;
 const shown = (tablet = site.tablet) => tablet.projects.get(site.project.id);

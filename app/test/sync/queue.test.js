@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { faults } from '../support/network.js';
-import { assertHas, CHANGES, MINUTE, PULLS, SECOND, UPLOADS, useSite } from './site.js';
+import { assertHas, CHANGES, MINUTE, PULLS, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
-const site = useSite();
+const site = siteForEachTest();
 
 const firstItem = async () => (await site.tablet.queue.list())[0];
 const gapsOf = (requests) => requests.slice(1).map(({ at }, i) => (at - requests[i].at) / SECOND);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertHas, CHANGES, PULLS, SECOND, UPLOADS, useSite } from './site.js';
+import { assertHas, CHANGES, PULLS, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
-const site = useSite();
+const site = siteForEachTest();
 
 async function restoreAndSync(backup, tablet) {
   await site.advance(SECOND);

@@ -18,7 +18,7 @@ export const PULLS = /^GET \/api\/projects/;
  * Gives each test of a file the stand-in with one assigned project, and that technician's
  * `tablet` on a `device`, synced and running. The result also has the stand-in's own members.
  */
-export function useSite(deviceOptions) {
+export function siteForEachTest(deviceOptions) {
   const site = {};
   let standIn;
   let backup;
