@@ -10,6 +10,9 @@ import { pdfFile } from '../support/files.js';
 import { setUpFirm } from '../support/firm.js';
 import { removeFolder, runBmf, scratchFolder, startServer } from '../support/server.js';
 
+// Optimising SQLite takes minutes, and a git install compiles it twice.
+const QUICK_COMPILE = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+
 const SOURCES = {
   async 'the tarball'(folder) {
     npm(['pack', '--silent', `--pack-destination=${folder}`]);
@@ -48,7 +51,10 @@ for (const [source, locate] of Object.entries(SOURCES)) {
     const home = path.join(folder, 'installed');
     await mkdir(home);
     await writeFile(path.join(home, 'package.json'), '{}');
-    npm(['install', '--no-audit', '--no-fund', await locate(folder)], { cwd: home });
+    npm(['install', '--no-audit', '--no-fund', await locate(folder)], {
+      cwd: home,
+      env: QUICK_COMPILE,
+    });
     assert.equal(existsSync(path.join(home, 'node_modules/expo')), false);
 
     const bmf = path.join(home, 'node_modules/.bin/bmf');
