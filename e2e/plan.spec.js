@@ -136,7 +136,8 @@ test('pinch, double-tap and wheel zoom about their spot; a mouse drags; Fit show
 }) => {
   const entry = await firm.addEntry(site, { x: 0.3, y: 0.7 });
   const fit = await openPlan(page, site);
-  const spot = await spotOnPlan(page, { x: 0.35, y: 0.7 });
+  const spot = { x: 456, y: 610 };
+  const under = pointAt(spot, fit);
   const pinWidth = async () => (await pinLayer(page, 'open').boundingBox()).width;
   const widthAtFit = await pinWidth();
   await expect(page.getByText(entry.label)).toBeHidden();
@@ -153,7 +154,7 @@ test('pinch, double-tap and wheel zoom about their spot; a mouse drags; Fit show
     await zoom();
     await expect(page.getByText(entry.label), name).toBeVisible();
     expect((await planBox(page)).width, name).toBeGreaterThan(2 * fit.width);
-    expect(distance(await spotOnPlan(page, { x: 0.35, y: 0.7 }), spot), name).toBeLessThan(8);
+    expect(distance(await spotOnPlan(page, under), spot), name).toBeLessThan(1);
     expect(await pinWidth(), name).toBeCloseTo(widthAtFit, 0);
     await button(page, 'Fit').tap();
     await expect(page.getByText(entry.label)).toBeHidden();

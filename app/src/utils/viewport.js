@@ -85,10 +85,28 @@ export function panned(view, dx, dy, frame) {
   return keepInReach({ left: view.left + dx, top: view.top + dy, width: view.width }, frame);
 }
 
+function carried(view, from, to, factor, frame) {
+  const width = clampWidth(view.width * factor, frame);
+  return keepInReach(viewWith(pointAt(from, view, frame), to, width, frame), frame);
+}
+
 /** Zooms by `factor`, holding still whatever lies under `spot`. */
 export function zoomed(view, factor, spot, frame) {
-  const width = clampWidth(view.width * factor, frame);
-  return keepInReach(viewWith(pointAt(spot, view, frame), spot, width, frame), frame);
+  return carried(view, spot, spot, factor, frame);
+}
+
+/** The spot between the first two `touches` and the `gap` that parts them, or null for one finger. */
+export function fingersOf(touches) {
+  if (touches.length < 2) return null;
+  const a = touches[0];
+  const b = touches[1];
+  const gap = Math.max(1, Math.hypot(a.x - b.x, a.y - b.y));
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2, gap };
+}
+
+/** Whatever lay under the fingers `before` lies under them `now`. */
+export function pinched(view, before, now, frame) {
+  return carried(view, before, now, now.gap / before.gap, frame);
 }
 
 export function centredOn(point, width, frame) {

@@ -17,6 +17,7 @@ function firstState({ arrival, pins, drafts, memory }) {
     floorPlanId:
       known.find((pin) => pin.id === entryId)?.floorPlanId ?? arrival.floorPlanId ?? floorPlanId,
     active: entryId ? activeFor(entryId, drafts) : null,
+    askedId: arrival.entryId,
     focus: asked,
     aim: null,
     hideFinished,
@@ -53,6 +54,16 @@ export function usePlanWork({ plans, pins, drafts, memory, arrival }) {
     active: entryId === active?.entryId ? active : activeFor(entryId, drafts),
     aim: null,
   });
+  const jumping = (entryId) => {
+    const pin = allPins.find(({ id }) => id === entryId);
+    return { ...opening(entryId), ...(pin && { floorPlanId: pin.floorPlanId, focus: { ...pin } }) };
+  };
+
+  // Another screen, such as Sync status, can come back to this one and ask for an entry.
+  if (arrival.entryId !== state.askedId) {
+    const isKnown = allPins.some(({ id }) => id === arrival.entryId);
+    change({ askedId: arrival.entryId, ...(isKnown && jumping(arrival.entryId)) });
+  }
 
   return {
     ...state,
@@ -61,13 +72,7 @@ export function usePlanWork({ plans, pins, drafts, memory, arrival }) {
     activePin: active && floorPins.find((pin) => pin.id === active.entryId),
     open: (entryId) => change(opening(entryId)),
     close: () => change({ active: null, aim: null }),
-    jumpTo(entryId) {
-      const pin = allPins.find(({ id }) => id === entryId);
-      change({
-        ...opening(entryId),
-        ...(pin && { floorPlanId: pin.floorPlanId, focus: { ...pin } }),
-      });
-    },
+    jumpTo: (entryId) => change(jumping(entryId)),
     zoomTo: ({ x, y }) => change({ focus: { x, y } }),
     addPin: (point) => change({ active: { entryId: randomUUID(), pin: pinAt(point) }, aim: null }),
     movePin: (point) => change({ active: { ...active, pin: pinAt(point) }, aim: null }),

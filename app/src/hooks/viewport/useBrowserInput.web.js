@@ -21,13 +21,15 @@ export function useBrowserInput({ frame, view, handled }) {
       handled.set(true);
       view.set(zoomed(view.get(), factor, spot, frame));
     };
-    // Lifting the finger after a long-press would click whatever has opened under it.
-    const stopClick = (event) => event.cancelable && event.preventDefault();
+    // Left to the browser, lifting the finger after a long-press clicks whatever has opened under
+    // it, and a quick pan starts an unseen fling that swallows the next tap.
+    const holdBack = (event) => event.cancelable && event.preventDefault();
 
     const listening = new AbortController();
     const options = { passive: false, signal: listening.signal };
     element.addEventListener('wheel', zoom, options);
-    element.addEventListener('touchend', stopClick, options);
+    element.addEventListener('touchmove', holdBack, options);
+    element.addEventListener('touchend', holdBack, options);
     return () => listening.abort();
   }, [frame, handled, view]);
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
-import { fitView, panned, zoomed } from '../../utils/viewport';
+import { fingersOf, fitView, panned, pinched, zoomed } from '../../utils/viewport';
 
 // A gloved finger rolls as it presses, so a touch may wander this far and still be still.
 export const TOUCH_SLOP = 12;
@@ -17,7 +17,7 @@ const GRAB_RADIUS = 56;
  * `handle` is an optional shared spot, or null; a drag that starts on it moves it, not the picture.
  */
 export function usePanZoom({ frame, view, handled, glideTo }, handle) {
-  const focus = useSharedValue({ x: 0, y: 0 });
+  const fingers = useSharedValue(null);
   const grip = useSharedValue(null);
 
   return useMemo(() => {
@@ -30,9 +30,20 @@ export function usePanZoom({ frame, view, handled, glideTo }, handle) {
         const onHandle = spot && Math.hypot(spot.x - x, spot.y - y) <= GRAB_RADIUS;
         grip.set(onHandle ? { dx: spot.x - x, dy: spot.y - y } : null);
       })
+      .onTouchesDown(({ allTouches }) => fingers.set(fingersOf(allTouches)))
+      .onTouchesUp(() => fingers.set(null))
+      .onTouchesMove(({ allTouches }) => {
+        const before = fingers.get();
+        const now = fingersOf(allTouches);
+        fingers.set(now);
+        if (!before || !now) return;
+        grip.set(null);
+        handled.set(true);
+        view.set(pinched(view.get(), before, now, frame));
+      })
       .onStart(() => cancelAnimation(view))
       .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-        if (numberOfPointers > 1) grip.set(null);
+        if (numberOfPointers > 1) return;
         const held = grip.get();
         if (held) {
           handle.set({
@@ -50,19 +61,9 @@ export function usePanZoom({ frame, view, handled, glideTo }, handle) {
         glideTo(panned(view.get(), velocityX * COAST_SECONDS, velocityY * COAST_SECONDS, frame));
       });
 
-    // The pinch's own focal point is in page coordinates on the web. Its touches never are.
-    const followFingers = ({ allTouches: [first, second] }) => {
-      'worklet';
-      if (second) focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
-    };
-    const pinch = Gesture.Pinch()
-      .withTestId('viewport-pinch')
-      .onTouchesDown(followFingers)
-      .onTouchesMove(followFingers)
-      .onChange(({ scaleChange }) => {
-        handled.set(true);
-        view.set(zoomed(view.get(), scaleChange, focus.get(), frame));
-      });
+    // It only wins over the taps. Its own scale starts late, which lets the picture slip under the
+    // fingers, and on the web its focal point is in page coordinates.
+    const pinch = Gesture.Pinch();
 
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
@@ -75,5 +76,5 @@ export function usePanZoom({ frame, view, handled, glideTo }, handle) {
       });
 
     return { drag: Gesture.Simultaneous(pan, pinch), doubleTap };
-  }, [focus, frame, glideTo, grip, handle, handled, view]);
+  }, [fingers, frame, glideTo, grip, handle, handled, view]);
 }
