@@ -229,3 +229,22 @@ test('the next form starts from the last details, and suggests recent values onc
     products: [],
   });
 });
+
+test('opening, listing, saving and syncing never read through all the stored entries', async () => {
+  const statements = new Set();
+  site.device.beforeSql = (sql) => statements.add(sql);
+  await site.restart();
+  await site.tablet.projects.list();
+  const { id } = await site.saveFinished();
+  await site.tablet.entries.pins(site.project.id, { entryIds: [id] });
+  await site.tablet.entries.list(site.project.id);
+  await site.sync();
+
+  const database = site.device.databaseOf(site.firm.technician.id);
+  for (const sql of statements) {
+    const plan = database.prepare(`explain query plan ${sql.replace(/\$\w+/g, '?')}`);
+    const steps = plan.all(sql.match(/\$\w+/g) ?? []).map((step) => step.detail);
+    const isScan = (step) => /^SCAN (entries|sent_work|files)\b(?!.*awaiting_after)/.test(step);
+    assert.deepEqual(steps.filter(isScan), [], sql);
+  }
+});
