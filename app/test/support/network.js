@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { AxiosError, CanceledError } from 'axios';
 import { multipartBody } from '../../../server/test/support/callers.js';
@@ -10,10 +11,11 @@ async function toRequest(config) {
     Object.entries(config.headers.toJSON()).map(([name, value]) => [name.toLowerCase(), value]),
   );
   const request = { method: config.method.toUpperCase(), url: config.url + query, headers };
+  if (config.data instanceof ArrayBuffer) return { ...request, payload: Buffer.from(config.data) };
   if (!(config.data instanceof FormData)) return { ...request, payload: config.data };
   const { file, ...fields } = Object.fromEntries(config.data);
   const body = multipartBody(fields, await file.arrayBuffer());
-  return { ...request, fields, payload: body.payload, headers: { ...headers, ...body.headers } };
+  return { ...request, payload: body.payload, headers: { ...headers, ...body.headers } };
 }
 
 const aborted = (signal) =>

@@ -29,13 +29,13 @@ test('the first release’s database opens, and its queue goes up', async () => 
   const { items } = await tablet.entries.list(project.id);
 
   const sent = [];
-  network.route = async ({ url, payload, fields }) => {
+  network.route = async ({ url, payload, headers }) => {
     const answer = (body) => faults.answer(Date, 200, body)();
     if (url === '/api/health') return answer({});
-    if (fields) {
-      const start = payload.indexOf(Buffer.from([0xff, 0xd8]));
-      sent.push(sha256(payload.subarray(start, payload.lastIndexOf('\r\n--'))));
-      return answer({ photoId: fields.photoId, sha256: sent.at(-1) });
+    if (url.includes('/photos/')) {
+      const form = await new Response(payload, { headers }).formData();
+      sent.push(sha256(Buffer.from(await form.get('file').arrayBuffer())));
+      return answer({ photoId: form.get('photoId'), sha256: sent.at(-1) });
     }
     const { changes } = JSON.parse(payload);
     sent.push(...changes.map((change) => change.fields.note));

@@ -1,5 +1,6 @@
 import { AxiosHeaders } from 'axios';
 import { ApiError } from './errors.js';
+import { multipart } from './multipart.js';
 import { systemClock } from './systemClock.js';
 import { createTransport } from './transport.js';
 
@@ -15,15 +16,6 @@ const OPEN_PATHS = ['/health', '/setup', '/auth/login', '/auth/accept-invite'].m
 function expiryOf(accessToken) {
   const claims = accessToken.split('.')[1].replace(/-/g, '+').replace(/_/g, '/');
   return JSON.parse(atob(claims)).exp * 1000;
-}
-
-function toForm(fields, filePart) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined && value !== null) form.append(name, String(value));
-  }
-  form.append('file', filePart);
-  return form;
 }
 
 /**
@@ -110,15 +102,17 @@ export function createApiClient({
     put: withBody('put'),
     patch: withBody('patch'),
 
-    /** `filePart` is a Blob in a browser and `{ uri, name, type }` on a tablet. */
-    async upload(path, fields, filePart, { onProgress, ...options } = {}) {
+    /** `filePart` is a Blob or `{ content, type }` in a browser, `{ uri, name, type }` on a tablet. */
+    async upload(path, fields, filePart, { onProgress, headers, ...options } = {}) {
       await refreshIfExpiring();
+      const body = multipart(fields, filePart);
       return request({
         replyMs: FILE_REPLY_MS,
         ...options,
         method: 'post',
         url: `/api${path}`,
-        data: toForm(fields, filePart),
+        data: body.data,
+        headers: { ...headers, ...body.headers },
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
       });
     },

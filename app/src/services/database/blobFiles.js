@@ -1,11 +1,22 @@
+const digitOf = (code) => (code & 15) + 9 * (code >> 6);
+
+function fromHex(hex) {
+  const bytes = new Uint8Array(hex.length / 2);
+  for (let at = 0; at < bytes.length; at += 1) {
+    bytes[at] = 16 * digitOf(hex.charCodeAt(2 * at)) + digitOf(hex.charCodeAt(2 * at + 1));
+  }
+  return bytes;
+}
+
 /** The file store of a browser: BLOBs in the user's database. `storage` is a StorageManager. */
 export function createBlobFiles(connection, storage) {
-  async function read(path, type) {
+  // As text, because expo-sqlite's worker hands a BLOB over with a copy of all SQLite's memory.
+  async function read(path) {
     const [row] = await connection.query(
-      'select bytes from blobs where path = $path and length(bytes) > 0',
+      'select hex(bytes) as hex from blobs where path = $path and length(bytes) > 0',
       { path },
     );
-    return row ? new Blob([row.bytes], { type }) : null;
+    return row ? fromHex(row.hex) : null;
   }
 
   return {
@@ -26,13 +37,16 @@ export function createBlobFiles(connection, storage) {
     },
 
     async open(path) {
-      const blob = await read(path);
-      if (!blob) return null;
-      const uri = URL.createObjectURL(blob);
+      const bytes = await read(path);
+      if (!bytes) return null;
+      const uri = URL.createObjectURL(new Blob([bytes]));
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
 
-    uploadPart: (path) => read(path, 'image/jpeg'),
+    async uploadPart(path) {
+      const bytes = await read(path);
+      return bytes && { content: bytes, type: 'image/jpeg' };
+    },
 
     async remove(paths) {
       await connection.query(
