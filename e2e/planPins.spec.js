@@ -188,3 +188,16 @@ test('a client sees the plan read-only, centred on an entry, with a summary that
   await button(page, 'Open entry').tap();
   await expect(page).toHaveURL(new RegExp(`/entries/${open.id}`));
 });
+
+test('a drawing that cannot be fetched says so, and appears once it can', async ({
+  page,
+  firm,
+  site,
+}) => {
+  await page.route('**/revisions/*/image', (route) => route.abort());
+  await signIn(page, firm.planner, planAddress(site));
+  await expect(page.getByText('The drawing could not be loaded')).toBeVisible();
+  await page.unrouteAll();
+  await planBox(page);
+  await expect(page.getByText('The drawing could not be loaded')).toBeHidden();
+});

@@ -9,5 +9,5 @@ export const styles = StyleSheet.create({
     borderBottomColor: colours.border,
     backgroundColor: colours.surface,
   },
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
 });

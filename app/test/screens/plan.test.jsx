@@ -73,8 +73,9 @@ test('the toggle hides finished pins, and a tap among close ones offers a choice
 });
 
 test('Move pin puts an entry under the crosshair', async () => {
-  const site = await openPlan([{ x: 0.3, y: 0.3 }]);
-  await gesture('plan-tap', spotOf({ x: 0.3, y: 0.3 }));
+  // High enough to show above the form, so that the plan stays where it is.
+  const site = await openPlan([{ x: 0.3, y: 0.13 }]);
+  await gesture('plan-tap', spotOf({ x: 0.3, y: 0.13 }));
   await press('Move pin');
   await screen.findByRole('button', { name: 'Place here' });
   await waitFor(() => expect(screen.getByTestId('crosshair')).toHaveAnimatedStyle({ opacity: 1 }));

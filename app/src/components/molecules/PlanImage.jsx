@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { memo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -9,8 +10,8 @@ import { StoredImage } from '../atoms/StoredImage';
 // Left to itself, expo-image decodes a picture at the size of its view, and zooming in blurs it.
 const FULL_SIZE = { allowDownscaling: false, contentFit: 'fill', loading: 'eager' };
 
-/** The drawing, with detail tiles over the part in view once it is zoomed in. */
-export const PlanImage = memo(function PlanImage({ plan, frame, view, resting, openFile }) {
+/** The drawing at `uri`, with detail tiles over the part in view once it is zoomed in. */
+export const PlanImage = memo(function PlanImage({ plan, uri, frame, view, resting, openFile }) {
   const { widthPx: width, heightPx: height } = plan;
   const placed = useAnimatedStyle(() => {
     const now = view.get();
@@ -19,12 +20,15 @@ export const PlanImage = memo(function PlanImage({ plan, frame, view, resting, o
 
   return (
     <Animated.View testID="plan-image" style={[styles.sheet, { width, height }, placed]}>
-      <StoredImage
-        url={plan.imageUrl}
-        openFile={openFile}
-        style={StyleSheet.absoluteFill}
-        {...FULL_SIZE}
-      />
+      {uri && (
+        <Image
+          source={{ uri }}
+          alt=""
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+          {...FULL_SIZE}
+        />
+      )}
       {tilesInView(plan, resting, frame, PixelRatio.get()).map(({ url, box }) => (
         <StoredImage
           key={url}

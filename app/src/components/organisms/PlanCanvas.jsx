@@ -10,10 +10,14 @@ import { useLayoutSize } from '../../hooks/viewport/useLayoutSize';
 import { usePlanGestures } from '../../hooks/viewport/usePlanGestures';
 import { useViewport } from '../../hooks/viewport/useViewport';
 import { colours, space } from '../../themes/theme';
+import { errorMessage } from '../../utils/errors';
 import { pinsAt } from '../../utils/pinPicking';
+import { useOpenFile } from '../../utils/useOpenFile';
 import { centredOn, placeOf, pointAt, viewAt } from '../../utils/viewport';
+import { Loading } from '../atoms/Loading';
 import { AimBar } from '../molecules/AimBar';
 import { Crosshair } from '../molecules/Crosshair';
+import { EmptyState } from '../molecules/EmptyState';
 import { PinHalo } from '../molecules/PinHalo';
 import { PinLabels } from '../molecules/PinLabels';
 import { PinSheet } from '../molecules/PinSheet';
@@ -77,6 +81,7 @@ function MeasuredCanvas({
     onLongPress: (spot, now) => onLongPress?.(pointOnPlan(spot, now)),
   });
   const windowRef = useBrowserInput(viewport);
+  const drawing = useOpenFile(plan.imageUrl, openFile);
   const layer = { frame, view, resting };
 
   return (
@@ -92,14 +97,27 @@ function MeasuredCanvas({
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.layers}>
-            <PlanImage plan={plan} openFile={openFile} {...layer} />
-            <PinLabels pins={pins} {...layer} />
+            <PlanImage plan={plan} uri={drawing.uri} openFile={openFile} {...layer} />
             {activePoint && !aim && <PinHalo point={activePoint} {...layer} />}
+            <PinLabels pins={pins} {...layer} />
             <PinSheet pins={pins} {...layer} />
             {aim && <Crosshair spot={crosshair} />}
           </View>
         </View>
       </GestureDetector>
+      {!drawing.uri && (
+        <View style={[styles.waiting, frame.covered]}>
+          {drawing.error ? (
+            <EmptyState
+              icon="image-off-outline"
+              title={t('drawingMissing')}
+              message={t('drawingMissingHint', { reason: errorMessage(drawing.error) })}
+            />
+          ) : (
+            <Loading />
+          )}
+        </View>
+      )}
       <ZoomButtons
         viewport={viewport}
         fitOnly={frame.height - frame.covered.bottom < ROOM_FOR_BUTTONS}
@@ -139,6 +157,7 @@ export function PlanCanvas({ style, ...props }) {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden', backgroundColor: colours.border },
+  waiting: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
   // Touches belong to the window, which never moves, so their positions need no correcting.
   layers: { flex: 1, pointerEvents: 'none' },
 });

@@ -22,22 +22,20 @@ function UploadRow({ row, uploads }) {
         </Text>
         {plan && <Pill quiet tone="success" icon="check-circle" label={t('upload.uploaded')} />}
       </View>
-      {plan ? (
-        <Text variant="title">{plan.floorLabel}</Text>
+      {plan || uploads.isSending ? (
+        <Text variant="title">{row.floorLabel}</Text>
       ) : (
         <View style={styles.line}>
           <TextField
             label={t('upload.floorLabel')}
             value={row.floorLabel}
             error={row.labelError}
-            disabled={uploads.isSending}
             onChangeText={(typed) => uploads.relabel(id, typed)}
             style={styles.fill}
           />
           <IconButton
             icon="delete-outline"
             label={t('upload.drop', { name: file.name })}
-            disabled={uploads.isSending}
             onPress={() => uploads.drop(id)}
           />
         </View>

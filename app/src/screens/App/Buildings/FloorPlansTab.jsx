@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { IconButton } from '../../../components/atoms/IconButton';
+import { Pill } from '../../../components/atoms/Pill';
 import { Dialog } from '../../../components/molecules/Dialog';
 import { Form, FormFailure, FormText, SubmitButton } from '../../../components/molecules/Form';
 import { StatusCard } from '../../../components/molecules/StatusCard';
@@ -100,6 +101,7 @@ export function FloorPlansTab({ buildingId }) {
           t('revise.caption', { revision: plan.revision, at: formatDateTime(plan.uploadedAt) }),
           plan.pageCount > 1 && t('manage.firstPage', { count: plan.pageCount }),
         ]}
+        marks={<Pill quiet tone="info" icon="file-replace-outline" label={t('manage.open')} />}
         onPress={() => navigation.navigate('RevisePlan', { floorPlanId: plan.id })}
         trailing={
           <View style={[styles.controls, !isWide && styles.twoByTwo]}>
