@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { setUpTests } from 'react-native-reanimated';
@@ -10,6 +11,8 @@ setUpTests();
 // The site's plan is 4 by 3, so it fits this window at 1000 by 750, 12 in from the corner.
 const WINDOW = { width: 1024, height: 774 };
 const spotOf = ({ x, y }) => ({ x: 12 + 1000 * x, y: 12 + 750 * y });
+
+beforeAll(() => Dimensions.set({ window: { ...WINDOW, scale: 2, fontScale: 1 } }));
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const gesture = (name, event) =>
@@ -73,9 +76,8 @@ test('the toggle hides finished pins, and a tap among close ones offers a choice
 });
 
 test('Move pin puts an entry under the crosshair', async () => {
-  // High enough to show above the form, so that the plan stays where it is.
-  const site = await openPlan([{ x: 0.3, y: 0.13 }]);
-  await gesture('plan-tap', spotOf({ x: 0.3, y: 0.13 }));
+  const site = await openPlan([{ x: 0.3, y: 0.3 }]);
+  await gesture('plan-tap', spotOf({ x: 0.3, y: 0.3 }));
   await press('Move pin');
   await screen.findByRole('button', { name: 'Place here' });
   await waitFor(() => expect(screen.getByTestId('crosshair')).toHaveAnimatedStyle({ opacity: 1 }));
