@@ -14,6 +14,7 @@ export async function openBareBrowser(profile, url) {
     ...['--headless', '--no-sandbox', '--no-first-run', '--remote-debugging-pipe'],
     ...['--password-store=basic', '--use-mock-keychain', '--disable-extensions'],
     `--window-size=${LANDSCAPE.width},${LANDSCAPE.height}`,
+    '--js-flags=--expose-gc',
     `--user-data-dir=${profile}`,
   ];
   const child = spawn(launchOptions.executablePath ?? chromium.executablePath(), flags, {
@@ -21,11 +22,15 @@ export async function openBareBrowser(profile, url) {
   });
   const closed = once(child, 'close');
   const waiting = [];
+  const workerSessionIds = [];
   let unread = '';
   child.stdio[4].setEncoding('utf8').on('data', (text) => {
     const messages = (unread + text).split('\0');
     unread = messages.pop();
-    for (const { id, result } of messages.map((json) => JSON.parse(json))) waiting[id]?.(result);
+    for (const { id, result, params } of messages.map((json) => JSON.parse(json))) {
+      waiting[id]?.(result);
+      if (params?.targetInfo?.type === 'worker') workerSessionIds.push(params.sessionId);
+    }
   });
   const send = (method, params, sessionId) =>
     new Promise((resolve) => {
@@ -35,6 +40,8 @@ export async function openBareBrowser(profile, url) {
 
   const { targetId } = await send('Target.createTarget', { url });
   const { sessionId } = await send('Target.attachToTarget', { targetId, flatten: true });
+  const attachWorkers = { autoAttach: true, waitForDebuggerOnStart: false, flatten: true };
+  await send('Target.setAutoAttach', attachWorkers, sessionId);
 
   return {
     async textOf(testId) {
@@ -44,14 +51,8 @@ export async function openBareBrowser(profile, url) {
 
     /** In the page and in its workers. */
     async collectGarbage() {
-      const { targetInfos } = await send('Target.getTargets');
-      for (const target of targetInfos.filter(({ type }) => ['page', 'worker'].includes(type))) {
-        const session = await send('Target.attachToTarget', {
-          targetId: target.targetId,
-          flatten: true,
-        });
-        await send('HeapProfiler.collectGarbage', {}, session.sessionId);
-        await send('Target.detachFromTarget', session);
+      for (const id of [sessionId, ...workerSessionIds]) {
+        await send('Runtime.evaluate', { expression: 'gc()' }, id);
       }
     },
 

@@ -226,3 +226,14 @@ test('many requests share one refresh, which comes before an upload that would n
   const tokens = new Set(site.sent(UPLOADS).map(({ headers }) => headers.authorization));
   assert.deepEqual([...tokens], [`Bearer ${site.device.session.accessToken}`]);
 });
+
+test('a link that drops all but every other health check is not tried without pause', async () => {
+  let probes = 0;
+  site.switchOn((request, forward) => {
+    const getsThrough = request.url === '/api/health' && ++probes % 2 === 0 && probes < 100;
+    return getsThrough ? forward(request) : faults.unreachable();
+  });
+  await site.save();
+  await site.advance(MINUTE);
+  assert.ok(probes <= 10, `${probes} probes in a minute`);
+});

@@ -43,7 +43,7 @@ export function createDownloader({ store, fileCache, status, clock }, { run, lin
       failures.delete(url);
       await store.write(recountDownloads);
     } catch (error) {
-      if (error instanceof OfflineError && !(await link.check())) return;
+      if (error instanceof OfflineError && !(await link.confirm())) return;
       const attempts = (failures.get(url)?.attempts ?? 0) + 1;
       failures.set(url, { attempts, nextTryAt: clock.now() + retryDelayMs(attempts) });
       const isExpected = [ApiError, OfflineError, DamagedDownloadError].some(

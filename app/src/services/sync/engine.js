@@ -31,7 +31,7 @@ export function startEngine(tablet, restart) {
       try {
         await work();
       } catch (error) {
-        if (error instanceof OfflineError) await link.check();
+        if (error instanceof OfflineError) await link.confirm();
         else if (!(error instanceof ApiError)) throw error;
       }
     });

@@ -8,6 +8,7 @@ export function createLink({ api, status }, { run, onReconnect }) {
   const probeTimer = run.timer(() => run.task(check));
   let online = true;
   let outages = 0;
+  let confirming = null;
 
   async function isReachable() {
     try {
@@ -37,5 +38,17 @@ export function createLink({ api, status }, { run, onReconnect }) {
     return online;
   }
 
-  return { check, isOnline: () => online, outages: () => outages };
+  /**
+   * For a request that has just failed: whether the server can be reached even so. Failures share
+   * one probe and never end an outage, or a link that comes and goes would be tried without pause.
+   */
+  async function confirm() {
+    if (!online) return false;
+    confirming ??= check().finally(() => {
+      confirming = null;
+    });
+    return confirming;
+  }
+
+  return { check, confirm, isOnline: () => online, outages: () => outages };
 }

@@ -44,7 +44,7 @@ export function createSender(tablet, { run, link, headers, isPaused = () => fals
       }
       if (!(error instanceof OfflineError)) throw error;
       // Time offline uses no attempt. A request that fails while the server can be reached does.
-      const wasOffline = !(await link.check()) || link.outages() !== outagesBefore;
+      const wasOffline = !(await link.confirm()) || link.outages() !== outagesBefore;
       return wasOffline ? [] : heads.map((item) => attemptFailed(item, error.message));
     }
   }

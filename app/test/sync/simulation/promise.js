@@ -94,7 +94,7 @@ async function checkScreens(world, { held }) {
 /** Saved work is waiting, in the logbook, in a history or held: once, whole, and under its name. */
 export async function checkPromise(world) {
   const server = await readServer(world);
-  assert.deepEqual(world.air.serverFaults, []);
+  assert.deepEqual(world.air.faults, []);
   for (const { device } of world.seats) assert.deepEqual(device.errors, []);
   for (const work of world.ledger.saved) await checkSavedWork(world, server, work);
   checkNoneRevived(server);

@@ -4,6 +4,8 @@ import { faults } from '../../support/network.js';
 import { startStandIn } from '../../support/standIn.js';
 
 const PICTURES = 200;
+// Far more than any history needs, unless a tablet retries without pause.
+const MAX_REQUESTS = 5000;
 
 /** What one server shares among many histories, each of which starts from the same backup. */
 export async function startStage() {
@@ -24,7 +26,7 @@ export async function startStage() {
 
 /** Each tablet's signal is `good`, `none`, `portal` or `flaky`; the last meets `fates` in turn. */
 function createAir({ clock, network }, fates) {
-  const air = { signal: ['good', 'good', 'good'], delayed: [], serverFaults: [] };
+  const air = { signal: ['good', 'good', 'good'], delayed: [], faults: [], requests: 0 };
   const later = () => new Promise((resolve) => air.delayed.push(resolve));
   const routes = {
     good: (request, forward) => forward(request),
@@ -42,10 +44,12 @@ function createAir({ clock, network }, fates) {
   };
   let sent = 0;
   network.route = (request, forward) => {
+    if (++air.requests === MAX_REQUESTS) air.faults.push(`Tablet ${request.from} never rests`);
+    if (air.requests >= MAX_REQUESTS) return faults.unreachable();
     const signal = air.signal[request.from];
     return routes[signal === 'flaky' ? fates[sent++ % fates.length] : signal](request, async () => {
       const reply = await forward(request);
-      if (reply.status >= 500) air.serverFaults.push(`${request.method} ${request.url}`);
+      if (reply.status >= 500) air.faults.push(`${request.method} ${request.url}`);
       return reply;
     });
   };
