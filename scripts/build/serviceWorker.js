@@ -13,6 +13,7 @@ export async function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['swRoutes.js'],
     // The first install covers the open page. An update waits until the old build's tabs have
     // closed, since they still load their screens from the old cache.
     clientsClaim: true,
