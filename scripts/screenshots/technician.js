@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { entryForm, formButton, saveEntry, takePhoto } from '../../e2e/support/entry.js';
 import { planBox, tapPin } from '../../e2e/support/plan.js';
 
@@ -49,5 +50,6 @@ export async function tour({ page, shoot, demo }) {
   await saveEntry(page);
   await press('Sync status');
   await page.getByText('Waiting for a signal').first().waitFor();
+  await expect(page.getByText(`${entry.label} saved`)).not.toBeInViewport();
   await shoot('sync');
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/atoms/Button';
-import { ActionRow } from '../../../components/molecules/ActionRow';
 import { useConfirm } from '../../../components/molecules/useConfirm';
-import { CardList } from '../../../components/organisms/CardList';
 import { DocumentCard } from '../../../components/organisms/DocumentCard';
+import { RecordList } from '../../../components/organisms/RecordList';
 import { useUser } from '../../../context/SessionContext';
 import { useDocuments } from '../../../hooks/documents/useDocuments';
 import { UploadDocumentDialog } from '../Documents/UploadDocumentDialog';
@@ -30,10 +28,16 @@ export function DocumentsTab({ buildingId }) {
     if (isSure) await remove.run(id);
   }
 
+  const upload = {
+    label: t('documents.upload'),
+    icon: 'upload',
+    onPress: async () => setFile(await pick()),
+  };
   return (
     <>
-      <CardList
-        grid
+      <RecordList
+        add={isPlanner && upload}
+        hint={t('documents.hint')}
         query={query}
         empty={{
           icon: 'file-document-outline',
@@ -48,15 +52,6 @@ export function DocumentsTab({ buildingId }) {
           />
         )}
       />
-      {isPlanner && (
-        <ActionRow>
-          <Button
-            label={t('documents.upload')}
-            icon="upload"
-            onPress={async () => setFile(await pick())}
-          />
-        </ActionRow>
-      )}
       {file && (
         <UploadDocumentDialog buildingId={buildingId} file={file} onClose={() => setFile(null)} />
       )}

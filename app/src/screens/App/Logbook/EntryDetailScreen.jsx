@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { StatusPill } from '../../../components/atoms/Pill';
+import { Text } from '../../../components/atoms/Text';
 import { EntryMarks } from '../../../components/molecules/EntryMarks';
 import { Notice } from '../../../components/molecules/Notice';
 import { Columns, Page } from '../../../components/molecules/Page';
@@ -17,22 +18,25 @@ import { useEntry } from '../../../hooks/entries/useEntry';
 import { useProject } from '../../../hooks/projects/useProject';
 import { Screen } from '../../../navigation/Screen';
 import { logbookStyles as styles } from '../../../styles/logbookStyles';
-import { detailText, joinFacts } from '../../../utils/entrySummary';
+import { detailText, entrySummary, joinFacts } from '../../../utils/entrySummary';
 import { formatDateTime } from '../../../utils/format';
 import { EntryHistory } from './EntryHistory';
 import { ConfirmPinButton, EntryReview } from './EntryReview';
 
-function Details({ entry }) {
-  const { t } = useTranslation('portal');
-  const status = (
+function Summary({ entry }) {
+  return (
     <View style={styles.status}>
       <StatusPill status={entry.status} />
+      <Text variant="title">{entrySummary(entry)}</Text>
       <EntryMarks entry={entry} />
     </View>
   );
+}
+
+function Details({ entry }) {
+  const { t } = useTranslation('portal');
   return (
     <Section title={t('entry.details')} icon="clipboard-text-outline" style={styles.column}>
-      <Row label={t('entry.status')} value={status} />
       {DETAIL_FIELDS.map((name) => (
         <Row key={name} label={t(`field.${name}`)} value={detailText(name, entry[name])} />
       ))}
@@ -92,6 +96,7 @@ export default function EntryDetailScreen({ route }) {
         {(entry) => (
           <>
             <Page>
+              <Summary entry={entry} />
               {entry.sentBack && <SentBack sentBack={entry.sentBack} />}
               <Section title={t('entry.photos')} icon="camera">
                 <PhotoPair entry={entry} openFile={files.open} />
