@@ -54,7 +54,7 @@ test('ten seals logged offline survive a reassignment, each under the right name
   await press(office, 'Reassign');
   await office.getByRole('radio', { name: 'Bea Novak' }).click();
   await press(office.getByRole('dialog'), 'Reassign');
-  await expect(office.getByText('Assigned to Bea Novak')).toBeVisible();
+  await expect(office.getByRole('main').getByText('Assigned to Bea Novak')).toBeVisible();
 
   const tabletB = await openAs(bea, { address: planAddress(site, { entryId: inherited.id }) });
   await takePhoto(tabletB, 'After');

@@ -79,11 +79,12 @@ test("a technician's logbook opens offline, and the history waits for a signal",
   site,
 }) => {
   const { finished, open, above } = await addWork(firm, site);
-  await signIn(page, site.technician);
-  await page.getByText('Ready offline').waitFor();
+  await signIn(page, site.technician, logbookAddress(site));
+  // A tablet keeps the thumbnails of others' finished work once it has shown them.
+  await expectPictures(logbookCards(page), 4);
   await untilHeldOffline(page);
   await context.setOffline(true);
-  await page.goto(logbookAddress(site));
+  await page.reload();
   await expectLabels(logbookCards(page), [above, open, finished]);
   await expectPictures(logbookCards(page), 4);
   await expect(page.getByRole('button', { name: 'Report PDF' })).toBeDisabled();
