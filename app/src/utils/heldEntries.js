@@ -4,7 +4,7 @@ import { validate } from '@bmf/rules/validate';
 const distinct = (values) => [...new Set(values)];
 
 /** A first write carries every field; an edit only those that were touched. */
-export const isHeldCreate = ({ kind, fields }) =>
+const isHeldCreate = ({ kind, fields }) =>
   kind === 'entry' && Object.keys(validate(entrySchema, fields).errors ?? {}).length === 0;
 
 function heldEntry(items) {
@@ -16,6 +16,7 @@ function heldEntry(items) {
   return {
     id: entryId,
     items,
+    isNew: items.some(isHeldCreate),
     projectId,
     projectTitle,
     buildingName,

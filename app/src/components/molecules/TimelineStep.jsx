@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colours, space } from '../../themes/theme';
+import { colours, sizes, space } from '../../themes/theme';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 
@@ -30,7 +30,7 @@ export function TimelineStep({ icon, title, byline, aside, isLast, children }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: space.md },
+  step: { maxWidth: sizes.formWidth, flexDirection: 'row', gap: space.md },
   rail: { alignItems: 'center' },
   disc: {
     width: DISC,

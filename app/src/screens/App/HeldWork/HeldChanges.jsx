@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { Pill } from '../../../components/atoms/Pill';
 import { Text } from '../../../components/atoms/Text';
 import { FieldChanges } from '../../../components/molecules/FieldChanges';
-import { useEntry } from '../../../hooks/entries/useEntry';
 import { heldWorkStyles as styles } from '../../../styles/heldWorkStyles';
 import { entrySummary, joinFacts } from '../../../utils/entrySummary';
-import { isHeldCreate } from '../../../utils/heldEntries';
 
 const ACTIONS = [
   ['marks', 'draw', 'info'],
@@ -16,11 +14,9 @@ const ACTIONS = [
 ];
 
 /** What accepting would do to the logbook, beside what the logbook says now. */
-export function HeldChanges({ held }) {
+export function HeldChanges({ held, logged }) {
   const { t } = useTranslation('portal');
-  const { items } = held;
-  const isNew = items.some(isHeldCreate);
-  const logged = useEntry(held.id, { enabled: !isNew, refetchInterval: false }).data;
+  const { items, isNew } = held;
   const fields = Object.assign({}, ...items.map((item) => item.fields));
   const { type, element, fireRatingMin, ...otherDetails } = fields;
   const replaced = ['before', 'after'].filter(

@@ -10,6 +10,7 @@ import { PinPreview } from '../../../components/molecules/PinPreview';
 import { StatusCard } from '../../../components/molecules/StatusCard';
 import { ViewablePhoto } from '../../../components/organisms/ViewablePhoto';
 import { useRepositories } from '../../../context/AccountContext';
+import { useEntry } from '../../../hooks/entries/useEntry';
 import { useProject } from '../../../hooks/projects/useProject';
 import { heldWorkStyles as styles } from '../../../styles/heldWorkStyles';
 import { sizes } from '../../../themes/theme';
@@ -17,11 +18,17 @@ import { joinFacts } from '../../../utils/entrySummary';
 import { formatDateTime } from '../../../utils/format';
 import { HeldChanges } from './HeldChanges';
 
-function Pictures({ held, plan, openPlan }) {
+function Pictures({ held, logged, plan, openPlan }) {
   const { t } = useTranslation('portal');
   const { files } = useRepositories();
   const size = useWindowDimensions().width < sizes.formWidth ? 88 : 132;
-  const pin = { ...held.pin, status: entryStatus(held) };
+  const pin = {
+    ...held.pin,
+    status: entryStatus({
+      beforePhoto: held.beforePhoto ?? logged?.beforePhoto,
+      afterPhoto: held.afterPhoto ?? logged?.afterPhoto,
+    }),
+  };
   return (
     <View style={styles.pictures}>
       {SLOTS.filter((slot) => held[`${slot}Photo`]).map((slot) => (
@@ -54,6 +61,7 @@ function Pictures({ held, plan, openPlan }) {
 export function HeldEntryCard({ held, openPlan, isSelected, isBusy, ...on }) {
   const { t } = useTranslation('portal');
   const project = useProject(held.projectId, { refetchInterval: false, staleTime: 60_000 }).data;
+  const logged = useEntry(held.id, { enabled: !held.isNew, refetchInterval: false }).data;
   const plan = project?.floorPlans.find(({ id }) => id === held.pin?.floorPlanId);
   const label = held.label ?? t('heldWork.unlabelled');
   const [reason] = held.reasons;
@@ -68,8 +76,8 @@ export function HeldEntryCard({ held, openPlan, isSelected, isBusy, ...on }) {
         joinFacts(held.senderNames.join(', '), formatDateTime(held.receivedAt)),
       ]}
     >
-      <Pictures held={held} plan={plan} openPlan={openPlan} />
-      <HeldChanges held={held} />
+      <Pictures held={held} logged={logged} plan={plan} openPlan={openPlan} />
+      <HeldChanges held={held} logged={logged} />
       {held.reasons.includes('entry_deleted') && (
         <Pill quiet tone="warning" icon="restore" label={t('heldWork.restores')} />
       )}
