@@ -23,7 +23,7 @@ export const PlanImage = memo(function PlanImage({ plan, uri, frame, view, resti
       {uri && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="none"
           style={StyleSheet.absoluteFill}
           {...FULL_SIZE}
