@@ -72,7 +72,7 @@ test('ten seals logged offline survive a reassignment, each under the right name
   await expectPictures(card, 3);
   await expectAccessible(office);
   await acceptAll(office, 10);
-  await expect(office.getByTestId('held-badge').filter({ visible: true })).toHaveCount(0);
+  await expect(office.getByRole('button', { name: /held for review/ })).toHaveCount(0);
 
   expect(await authorsInLogbook(firm, site)).toEqual({
     ...allBy(tom, labels),
