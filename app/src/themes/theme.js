@@ -65,6 +65,16 @@ export const type = {
   note: { fontSize: 14, lineHeight: 20 },
 };
 
+const font = (fontWeight) => ({ fontFamily: MD3LightTheme.fonts.default.fontFamily, fontWeight });
+
+/** Paper's typeface, for the navigators' own labels. */
+export const navigationFonts = {
+  regular: font('400'),
+  medium: font('500'),
+  bold: font('700'),
+  heavy: font('700'),
+};
+
 export const shadow = { boxShadow: '0 1px 3px rgba(0, 22, 43, 0.16)' };
 
 const officeTheme = {
