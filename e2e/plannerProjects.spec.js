@@ -105,7 +105,7 @@ test('many projects are assigned at once, with a warning from the tablet they le
   await reportTablet(site, 3);
   await signIn(page, firm.planner);
   await page.getByRole('checkbox', { name: 'Select the group No planned date' }).click();
-  await page.getByRole('checkbox', { name: 'Select Plant room' }).press('Enter');
+  await page.getByRole('checkbox', { name: 'Select Plant room' }).press('Space');
   await expect(words(page, '3 selected')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Assign selected').click();

@@ -7,3 +7,6 @@ export const FIRE_RATINGS = [30, 60, 90, 120];
 export const SLOTS = ['before', 'after'];
 export const PHOTO_SOURCES = ['camera', 'library'];
 export const DOCUMENT_CATEGORIES = ['report', 'certificate', 'drawing', 'other'];
+
+/** What decides a user's screens, as the API's replies carry it. */
+export const accessOf = ({ role, isAdmin }) => (isAdmin ? 'admin' : role);

@@ -1,4 +1,5 @@
 import jwt from '@fastify/jwt';
+import { accessOf } from '#rules/vocabulary';
 import { preparedRow } from '../database/prepared.js';
 import { Problem } from '../http/problems.js';
 
@@ -48,12 +49,13 @@ export async function guardRoutes(app) {
     }
   });
 
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     const { isPublic, mayCall } = request.routeOptions.config;
     if (isPublic || request.is404) return;
     const { sid } = readAccessToken(app, request.headers.authorization);
     request.caller = await findCaller(app.db, { sessionId: sid });
     if (!request.caller) throw new Problem('not_signed_in');
+    reply.header('x-bmf-access', accessOf(request.caller));
     if (!mayCall(request.caller)) throw new Problem('forbidden');
   });
 }

@@ -12,7 +12,9 @@ const OPTIONS = {
   tabBarActiveTintColor: colours.primary,
   tabBarInactiveTintColor: colours.textMuted,
   tabBarIndicatorStyle: { height: 4, backgroundColor: colours.accent },
-  tabBarLabelStyle: { fontSize: 15, fontWeight: '700' },
+  // Four labels must fit across a phone.
+  tabBarItemStyle: { paddingHorizontal: 0 },
+  tabBarLabelStyle: { fontSize: 13, fontWeight: '700' },
 };
 
 /** Top tabs inside a record: `tabs` are `{ name, title, render }`, named as in the route table. */

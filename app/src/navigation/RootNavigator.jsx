@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/SessionContext';
 import { routesFor } from '../data/routes';
-import { colours, navigationFonts } from '../themes/theme';
+import { colours, fonts } from '../themes/theme';
 import { HomeNavigator } from './HomeNavigator';
 import { linkingFor } from './linking';
 import { screenLayout } from './screenLayout';
@@ -13,7 +13,7 @@ const Stack = createNativeStackNavigator();
 
 const theme = {
   ...DefaultTheme,
-  fonts: navigationFonts,
+  fonts,
   colors: {
     ...DefaultTheme.colors,
     primary: colours.primary,

@@ -67,8 +67,8 @@ export const type = {
 
 const font = (fontWeight) => ({ fontFamily: MD3LightTheme.fonts.default.fontFamily, fontWeight });
 
-/** Paper's typeface, for the navigators' own labels. */
-export const navigationFonts = {
+/** Paper's typeface, for text that Paper does not draw. */
+export const fonts = {
   regular: font('400'),
   medium: font('500'),
   bold: font('700'),

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.xl },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingBottom: space.xl },
 });

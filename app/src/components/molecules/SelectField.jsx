@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { colours, space } from '../../themes/theme';
+import { colours, fonts, space } from '../../themes/theme';
 import { Icon } from '../atoms/Icon';
 import { OutlinedField, outlinedInputStyle } from './OutlinedField';
 
@@ -32,7 +32,12 @@ export function SelectField({ label, options, value, onChange, placeholder, disa
 }
 
 const styles = StyleSheet.create({
-  inputWeb: { ...outlinedInputStyle, paddingLeft: space.md, marginRight: space.md },
+  inputWeb: {
+    ...outlinedInputStyle,
+    ...fonts.regular,
+    paddingLeft: space.md,
+    marginRight: space.md,
+  },
   inputIOS: outlinedInputStyle,
   inputIOSContainer: { pointerEvents: 'none' },
   inputAndroid: outlinedInputStyle,

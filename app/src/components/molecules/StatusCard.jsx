@@ -44,7 +44,7 @@ export function StatusCard({
           {Boolean(marks || date) && (
             <View style={styles.bottom}>
               <View style={styles.marks}>{marks}</View>
-              <Text variant="note" muted>
+              <Text variant="note" muted style={styles.date}>
                 {date}
               </Text>
             </View>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     paddingTop: 6,
   },
+  date: { paddingVertical: 3 },
   marks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
 });

@@ -1,3 +1,4 @@
+import { accessOf } from '@bmf/rules/vocabulary';
 import { AxiosHeaders } from 'axios';
 import { ApiError } from './errors.js';
 import { multipart } from './multipart.js';
@@ -62,9 +63,15 @@ export function createApiClient({
     return refreshing;
   }
 
+  // A refresh brings the user's new role. Should it fail, the next reply asks for it again.
+  function followRole(session, access) {
+    if (session?.user && access !== accessOf(session.user)) Promise.allSettled([refresh(session)]);
+  }
+
   const sendAs = (session, config) =>
     send({
       ...config,
+      onAccess: (access) => followRole(session, access),
       headers: { ...config.headers, authorization: session && `Bearer ${session.accessToken}` },
     });
 

@@ -4,6 +4,7 @@ import { ApiError, OfflineError } from './errors.js';
 const STALL_MS = 30_000;
 // Only the API sets this header, so a reply without it came from something in between.
 const TIME_HEADER = 'x-bmf-time';
+const ACCESS_HEADER = 'x-bmf-access';
 
 function errorBody({ data, headers, config }) {
   if (config.responseType !== 'arraybuffer') return data;
@@ -67,7 +68,7 @@ export function createTransport({ origin, clock, adapter, onConnectivity }) {
     }
   }
 
-  async function send(config) {
+  async function send({ onAccess, ...config }) {
     const response = await exchange(config);
     const serverTime = Date.parse(response.headers[TIME_HEADER]);
     const isRedirect = response.status >= 300 && response.status < 400;
@@ -79,6 +80,7 @@ export function createTransport({ origin, clock, adapter, onConnectivity }) {
     if (config.responseType !== 'arraybuffer') {
       clockOffsetMs = serverTime - clock.now();
       setOnline(true);
+      if (response.headers[ACCESS_HEADER]) onAccess?.(response.headers[ACCESS_HEADER]);
     }
     if (response.status >= 400) throw new ApiError(response.status, errorBody(response));
     return response.data;
