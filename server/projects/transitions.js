@@ -52,12 +52,13 @@ export const reopenProject = (tx, project, now) =>
 /** Takes a start, complete or reopen, and gives the `{ status, body }` that acknowledges it. */
 export async function answerAction(tx, sender, action, today) {
   const { projectId: id, changeId } = action;
-  const { project, mayRead } = await standingOn(tx, id, sender);
+  const { project, standing } = await standingOn(tx, id, sender);
+  const isInCharge = standing === 'planner' || standing === 'assigned';
   const repeat = await findReceipt(tx, id, changeId);
   if (!repeat) {
-    await keepReceipt(tx, id, changeId, { held: !mayRead });
-    if (mayRead) await moveProject(tx, project, action);
+    await keepReceipt(tx, id, changeId, { held: !isInCharge });
+    if (isInCharge) await moveProject(tx, project, action);
   }
-  if (!mayRead) return { status: 202, body: { held: true, id, changeId } };
+  if (!isInCharge) return { status: 202, body: { held: true, id, changeId } };
   return { status: 200, body: { ...(await readProject(tx, sender.caller, id, today)), changeId } };
 }

@@ -30,14 +30,15 @@ export async function senderOf(request) {
 
 /**
  * The project that a sender writes to, and their `standing` on it: planner, assigned, reassigned
- * or handed_in. Only the first two may read it. Whoever never had the project gets a 404.
+ * or handed_in. `mayRead` is the author's own right, since the answer lands in their database
+ * even when a planner hands the work in. Whoever never had the project gets a 404.
  */
 export async function standingOn(tx, projectId, { author, isHandIn }) {
   const project = projectId && (await findProject(tx, { id: projectId }));
   if (!project) throw new Problem('not_found');
   if (author.role === 'planner') return { project, standing: 'planner', mayRead: true };
-  if (!isHandIn && project.technicianId === author.id) {
-    return { project, standing: 'assigned', mayRead: true };
+  if (project.technicianId === author.id) {
+    return { project, standing: isHandIn ? 'handed_in' : 'assigned', mayRead: true };
   }
   if (!(await findAssignment(tx, { projectId, technicianId: author.id }))) {
     throw new Problem('not_found');

@@ -86,7 +86,7 @@ test('an access token expires, and a refresh gives another with the same label c
   await ok(as(login).get('/projects'));
 });
 
-test('rule 23: a refresh token works until its successor is used', async (t) => {
+test('a refresh token works until its successor is used', async (t) => {
   const { technician, refresh } = await firmFor(t);
   await ok(refresh(technician.login));
   const successor = await ok(refresh(technician.login));

@@ -57,7 +57,7 @@ async function storedFiles() {
     .sort();
 }
 
-test('rule 13: file synced, renamed, its folder synced, committed, and only then answered', async () => {
+test('file synced, renamed, its folder synced, committed, and only then answered', async () => {
   const entry = await firm.addEntry(site);
   const steps = [];
   const note = async (step) => steps.push([step, (await firm.storedEntry(entry)).status]);
@@ -171,7 +171,7 @@ if (!usesPostgres) {
 }
 
 if (usesPostgres) {
-  test('rule 21: a writer on a second server cannot commit ahead of a slower one', async (t) => {
+  test('a writer on a second server cannot commit ahead of a slower one', async (t) => {
     const otherServer = await openDatabase(firm.location);
     t.after(() => otherServer.destroy());
     const slow = await firm.newSite();

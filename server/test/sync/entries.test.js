@@ -50,7 +50,7 @@ test('an edit that arrives before its create is refused, and leaves nothing behi
   assert.equal((await ok(edit(entry, early))).note, 'early');
 });
 
-test('rule 14: repeats change nothing, also when they arrive together', async () => {
+test('repeats change nothing, also when they arrive together', async () => {
   const own = await firm.newSite();
   const entry = { id: randomUUID(), projectId: own.project.id };
   const create = firm.newEntry(own, {
@@ -75,7 +75,7 @@ test('rule 14: repeats change nothing, also when they arrive together', async ()
   });
 });
 
-test('rule 15: fields merge one by one, and losing values stay in the history', async () => {
+test('fields merge one by one, and losing values stay in the history', async () => {
   const entry = await oldEntry();
   await ok(edit(entry, { note: 'corrected', updatedAt: stamp(-1000) }, planner));
   const merged = await ok(edit(entry, { note: 'stale', material: 'PVC', updatedAt: stamp(-9000) }));
@@ -92,7 +92,7 @@ test('rule 15: fields merge one by one, and losing values stay in the history', 
   );
 });
 
-test('rule 15: the later arrival wins a tie, and a stamp in the future is clamped', async () => {
+test('the later arrival wins a tie, and a stamp in the future is clamped', async () => {
   const entry = await oldEntry();
   const updatedAt = stamp(-1000);
   await ok(edit(entry, { note: 'first', updatedAt }));
@@ -113,7 +113,7 @@ test('a pin merges as one, and an edit may give only part of it', async () => {
   assert.ok((await answered(edit(entry, { floorPlanId: elsewhere.id }), 422)).fields.floorPlanId);
 });
 
-test('rule 16: a PUT cannot set what is derived or fixed', async () => {
+test('a PUT cannot set what is derived or fixed', async () => {
   const entry = await oldEntry();
   const forged = {
     projectId: (await firm.newSite()).project.id,
@@ -132,7 +132,7 @@ test('rule 16: a PUT cannot set what is derived or fixed', async () => {
   await answered(edit(entry, firm.newEntry(theirs), otherTechnician), 404);
 });
 
-test("rule 18: a technician's delete is checked against the server's state", async () => {
+test("a technician's delete is checked against the server's state", async () => {
   const entry = await oldEntry();
   await ok(firm.sendPhoto(entry, 'before'));
   const path = `/entries/${entry.id}`;
@@ -147,7 +147,7 @@ test("rule 18: a technician's delete is checked against the server's state", asy
   assert.deepEqual([kind, comment, byName], ['deleted', 'Wrong wall 1', planner.name]);
 });
 
-test('rule 18: no late write revives a deleted entry, even one that never arrived', async () => {
+test('no late write revives a deleted entry, even one that never arrived', async () => {
   const neverArrived = { id: randomUUID(), projectId: site.project.id };
   await answered(technician.delete(`/entries/${neverArrived.id}`), 404);
 

@@ -35,7 +35,7 @@ async function reassignedSite() {
   return site;
 }
 
-test("rule 20: a former technician's work is held once, and the answer says nothing more", async () => {
+test("a former technician's work is held once, and the answer says nothing more", async () => {
   const site = await reassignedSite();
   const entry = { id: randomUUID(), projectId: site.project.id };
   const create = firm.newEntry(site, { changeId: 'c1' });
@@ -59,7 +59,7 @@ test("rule 20: a former technician's work is held once, and the answer says noth
     await answered(caller.get(url), 404);
 });
 
-test('rule 20: someone who never had the project gets 404, and nothing is held', async () => {
+test('someone who never had the project gets 404, and nothing is held', async () => {
   const site = await firm.newSite();
   const entry = await firm.addEntry(site);
   await answered(edit({ ...entry, id: randomUUID() }, firm.newEntry(site), otherTechnician), 404);
@@ -103,7 +103,7 @@ test('accepted work merges by its own stamps, not by when it was accepted', asyn
   assert.deepEqual([note, material], ['newer', 'PVC']);
 });
 
-test('rule 20: work after Done is held, and accepting it reopens the project', async () => {
+test('work after Done is held, and accepting it reopens the project', async () => {
   const site = await firm.newSite();
   await firm.addFinishedEntry(site);
   await ok(technician.post(`/projects/${site.project.id}/complete`));
@@ -116,7 +116,7 @@ test('rule 20: work after Done is held, and accepting it reopens the project', a
   assert.deepEqual([status, entryCount, finishedCount], ['in_progress', 2, 2]);
 });
 
-test('rule 20: work on a deleted entry is held, and accepting it restores the entry', async () => {
+test('work on a deleted entry is held, and accepting it restores the entry', async () => {
   const site = await firm.newSite();
   const entry = await firm.addEntry(site);
   await ok(planner.delete(`/entries/${entry.id}`, { reason: 'A duplicate' }));
@@ -131,7 +131,7 @@ test('rule 20: work on a deleted entry is held, and accepting it restores the en
   assert.equal((await firm.storedProject(site)).entryCount, 1);
 });
 
-test('rule 20: later writes follow held work on their entry until it is settled', async () => {
+test('later writes follow held work on their entry until it is settled', async () => {
   const site = await reassignedSite();
   const entry = await sendLateSeal(site);
   await assign(site, technician);

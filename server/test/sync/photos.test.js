@@ -18,7 +18,7 @@ async function beforeTaken() {
   return (await ok(sendPhoto(await firm.addEntry(site), 'before'))).entry;
 }
 
-test('rule 16: status, finishedAt and the URLs follow the slots', async () => {
+test('status, finishedAt and the URLs follow the slots', async () => {
   const entry = await beforeTaken();
   assert.deepEqual([entry.status, entry.finishedAt], ['before_taken', null]);
 
@@ -114,7 +114,7 @@ test('a refused upload leaves no trace, and never overwrites a good photo', asyn
   assert.deepEqual(await state(), before);
 });
 
-test('rule 14: a repeated photoId keeps one photo, the first', async () => {
+test('a repeated photoId keeps one photo, the first', async () => {
   const entry = await firm.addEntry(site);
   const upload = { photoId: randomUUID(), bytes: await jpeg() };
   const fileCount = files.keys().length;
@@ -130,7 +130,7 @@ test('rule 14: a repeated photoId keeps one photo, the first', async () => {
   assert.equal((await historyOf(entry)).length, 2);
 });
 
-test('rule 17: the photo attached last holds the slot; staff still see the others', async () => {
+test('the photo attached last holds the slot; staff still see the others', async () => {
   const entry = await beforeTaken();
   const retake = await ok(
     sendPhoto(entry, 'after', { updatedAt: stamp(-1000), capturedAt: stamp(-9e6) }),
@@ -145,7 +145,7 @@ test('rule 17: the photo attached last holds the slot; staff still see the other
   await answered(client.get(first.url), 404);
 });
 
-test('rule 17: a removed photo never returns through a late upload', async () => {
+test('a removed photo never returns through a late upload', async () => {
   const entry = await beforeTaken();
   const { photoId } = await sendAfter(entry, -5000);
   await ok(removeAfter(entry, { photoId, updatedAt: stamp(-1000) }));

@@ -32,13 +32,13 @@ test('a project completes only with entries, all finished, and names those that 
   );
 });
 
-test('rule 19: a late Start never undoes Done', async () => {
+test('a late Start never undoes Done', async () => {
   const site = await finishedSite();
   await ok(act(site, 'complete'));
   assert.equal((await ok(act(site, 'start', { updatedAt: stamp(60_000) }))).status, 'done');
 });
 
-test('rule 19: a late or repeated Mark complete never undoes a reopening', async () => {
+test('a late or repeated Mark complete never undoes a reopening', async () => {
   const site = await finishedSite();
   const first = { changeId: randomUUID(), updatedAt: stamp(60_000) };
   await ok(act(site, 'complete', first));
@@ -58,7 +58,7 @@ test('rule 19: a late or repeated Mark complete never undoes a reopening', async
   );
 });
 
-test('rule 19: completing beside a new entry never leaves a done project unfinished', async () => {
+test('completing beside a new entry never leaves a done project unfinished', async () => {
   for (let round = 0; round < 6; round += 1) {
     const site = await finishedSite();
     const racers = [
@@ -88,7 +88,7 @@ test('a done project is read-only for planners until they reopen it', async () =
   await ok(firm.edit(site.entry, { note: 'x' }, planner));
 });
 
-test("rule 20: a former technician's Start and Mark complete are ignored", async () => {
+test("a former technician's Start and Mark complete are ignored", async () => {
   const site = await finishedSite();
   await answered(act(site, 'complete', undefined, otherTechnician), 404);
   await firm.assign(site, otherTechnician);

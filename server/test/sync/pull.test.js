@@ -40,14 +40,14 @@ test('a pull carries what changed since its cursor, with deletions, and then not
   ]);
 });
 
-test('rule 21: the cursor follows commits, however old their stamps are', async () => {
+test('the cursor follows commits, however old their stamps are', async () => {
   const site = await firm.newSite();
   const cursor = await upToDate(technician);
   const entry = await firm.addEntry(site, { updatedAt: '2020-01-01T00:00:00Z' });
   assert.deepEqual((await pullAll(technician, cursor)).entries, [entry]);
 });
 
-test('rule 22: a newly assigned project arrives whole, ahead of its entries', async () => {
+test('a newly assigned project arrives whole, ahead of its entries', async () => {
   const site = await firm.newSite();
   const entries = await addEntries(site, 5);
   const [formerCursor, cursor] = [await upToDate(technician), await upToDate(otherTechnician)];
@@ -67,7 +67,7 @@ test('rule 22: a newly assigned project arrives whole, ahead of its entries', as
   assert.ok(!former.projectIds.includes(site.project.id));
 });
 
-test('rule 22: assigning from A to B and back leaves A with everything', async () => {
+test('assigning from A to B and back leaves A with everything', async () => {
   const site = await firm.newSite();
   const [kept, deleted] = await addEntries(site, 2);
   await assign(site, otherTechnician);
@@ -90,7 +90,7 @@ test('an entry that changes between two pages arrives again', async () => {
   assert.deepEqual(idsOf((await pullAll(technician, page.cursor)).entries), [last.id, first.id]);
 });
 
-test('rule 22: a change to a building or a plan brings its projects again', async () => {
+test('a change to a building or a plan brings its projects again', async () => {
   const { building, plan, project } = await firm.addSite();
   const cursor = await upToDate(technician);
   await ok(planner.patch(`/buildings/${building.id}`, { city: 'Bath' }));
@@ -115,7 +115,7 @@ test('a pull is scoped like every other read', async () => {
   assert.deepEqual(await sees(firm.otherClient), [false, false, false]);
 });
 
-test('rule 21: a cursor that this database did not issue is answered cursor_reset', async () => {
+test('a cursor that this database did not issue is answered cursor_reset', async () => {
   const cursor = await upToDate(technician);
   const refused = (updatedSince) =>
     answered(technician.get('/projects', { updatedSince }), 409, 'cursor_reset');

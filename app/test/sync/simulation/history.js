@@ -101,7 +101,7 @@ async function playHistory(stage, { signal, fates, steps }) {
 }
 
 /** Plays seeded histories, and throws with the shortest that it can find to break the promise. */
-export async function simulate({ histories, seed, shrink = true, onPlayed }) {
+export async function simulate({ histories, seed, examples = [], shrink = true, onPlayed }) {
   const stage = await startStage();
   let saved = 0;
   try {
@@ -109,7 +109,13 @@ export async function simulate({ histories, seed, shrink = true, onPlayed }) {
       saved += await playHistory(stage, played);
       onPlayed?.();
     });
-    await fc.assert(property, { numRuns: histories, seed, unbiased: true, endOnFailure: !shrink });
+    await fc.assert(property, {
+      numRuns: histories,
+      seed,
+      examples,
+      unbiased: true,
+      endOnFailure: !shrink,
+    });
   } finally {
     await stage.standIn.close();
   }
