@@ -1,4 +1,4 @@
-import { PHOTO_FORM } from '#rules/limits';
+import { LIMITS, PHOTO_FORM } from '#rules/limits';
 import { captureTime } from './captureTime.js';
 import { isPlainSrgbSegment, PROFILE_MARKER } from './colourProfile.js';
 import { fileKind } from './fileKind.js';
@@ -35,6 +35,7 @@ function sizeIfInForm({ segments, scanBytes, ending }) {
   const [heightPx, widthPx] = [frame.readUInt16BE(1), frame.readUInt16BE(3)];
   const isEightBitGreyOrColour = frame[0] === 8 && [1, 3].includes(frame[5]);
   const fits = [widthPx, heightPx].every((side) => side > 0 && side <= PHOTO_FORM.longestSidePx);
+  if (widthPx * heightPx > LIMITS.picturePixels) throw refusal('picture_too_large');
   // Each block of 8 × 8 pixels takes at least one bit. A decoder would fill the gap with grey.
   if (scanBytes * 8 < (widthPx * heightPx) / 64) throw refusal('picture_damaged');
   return isEightBitGreyOrColour && fits ? { widthPx, heightPx } : null;
