@@ -30,14 +30,14 @@ test('an admin invites a client, copies the link and replaces it with a new one'
   const organisation = await firm.addOrganisation();
   await signIn(page, firm.planner, '/users');
   await button(page, 'Invite user').click();
-  await fill(page, { Name: 'Carla Diaz', Email: 'PRIYA@example.com' });
+  await fill(page, { Name: 'Client Viewer', Email: 'PLANNER@example.com' });
   await role(page, 'Client').click();
   await button(page, 'Create link').click();
   await expect(words(page, 'Choose an organisation')).toBeVisible();
   await fill(page, { Organisation: { value: organisation.id } });
   await button(page, 'Create link').click();
   await expect(words(page, 'Someone already has this email address')).toBeVisible();
-  await fill(page, { Email: 'carla@example.com' });
+  await fill(page, { Email: 'viewer@example.com' });
   await button(page, 'Create link').click();
 
   await button(page, 'Copy link').click();
@@ -46,10 +46,10 @@ test('an admin invites a client, copies the link and replaces it with a new one'
   await expect(page.getByTestId('invitation-link')).toHaveText(firstLink);
   await expectAccessible(page);
   await page.keyboard.press('Escape');
-  const card = cards(page, 'user', 'Carla Diaz');
+  const card = cards(page, 'user', 'Client Viewer');
   await expect(card).toContainText(/Invited.*Client · Northgate Estates/);
 
-  await button(page, 'New link: Carla Diaz').click();
+  await button(page, 'New link: Client Viewer').click();
   await button(dialog(page), 'New link').click();
   const secondLink = await page.getByTestId('invitation-link').textContent();
 
@@ -62,7 +62,7 @@ test('an admin invites a client, copies the link and replaces it with a new one'
   });
   await button(page, 'Open in mail').click();
   const mail = new URL(await (await page.waitForFunction(() => window.mailAddress)).jsonValue());
-  expect(mail.protocol + mail.pathname).toBe('mailto:carla@example.com');
+  expect(mail.protocol + mail.pathname).toBe('mailto:viewer@example.com');
   expect(mail.searchParams.get('body')).toContain(secondLink);
 
   expect((await acceptInvite(server, firstLink)).status).toBe(403);
@@ -81,21 +81,21 @@ test('deactivating warns with the tablet’s facts, and the projects then need s
     (await apiClient(server.url).send('POST', '/auth/login', site.technician)).status;
   await reportTablet(site, 4);
   await signIn(page, firm.planner, '/users');
-  await button(page, 'Deactivate: Tom Okafor').click();
-  await expect(dialog(page)).toContainText("Tom Okafor's tablet last synced");
+  await button(page, 'Deactivate: First Technician').click();
+  await expect(dialog(page)).toContainText("First Technician's tablet last synced");
   await expect(dialog(page)).toContainText(
     'It had the project ready offline. 4 items were waiting',
   );
   await expectAccessible(page);
   await button(dialog(page), 'Deactivate').click();
-  await expect(cards(page, 'user', 'Tom Okafor')).toContainText('Deactivated');
+  await expect(cards(page, 'user', 'First Technician')).toContainText('Deactivated');
   expect(await signInStatus()).toBe(401);
 
   await openSection(page, 'Projects');
   await expect(cards(page, 'project')).toContainText('Needs someone');
   await openSection(page, 'Users');
-  await button(page, 'Reactivate: Tom Okafor').click();
-  await expect(cards(page, 'user', 'Tom Okafor')).toContainText('Active');
+  await button(page, 'Reactivate: First Technician').click();
+  await expect(cards(page, 'user', 'First Technician')).toContainText('Active');
   expect(await signInStatus()).toBe(200);
 });
 
@@ -108,20 +108,20 @@ test('a change of organisation or role applies to the person’s next request', 
   const other = await firm.addOrganisation({ name: 'Harbour Trust' });
   await firm.addBuilding(other, { name: 'Dock Office' });
   const organisationId = site.organisation.id;
-  const carla = await firm.addUser({ role: 'client', name: 'Carla', organisationId });
-  const client = await openAs(carla);
+  const viewer = await firm.addUser({ role: 'client', name: 'Client Viewer', organisationId });
+  const client = await openAs(viewer);
   await expect(cards(client, 'building')).toHaveText([/Mill House/]);
 
   await signIn(page, firm.planner, '/users');
-  await button(page, 'Edit: Carla').click();
+  await button(page, 'Edit: Client Viewer').click();
   await fillAndSave(page, { Organisation: { value: other.id } });
   await expect(cards(client, 'building')).toHaveText([/Dock Office/]);
 
-  await button(page, 'Edit: Carla').click();
+  await button(page, 'Edit: Client Viewer').click();
   await role(page, 'Planner').click();
   await page.getByRole('checkbox', { name: 'Admin' }).click();
   await button(page, 'Save').click();
-  await expect(cards(page, 'user', 'Carla')).toContainText('Planner · Admin');
+  await expect(cards(page, 'user', 'Client Viewer')).toContainText('Planner · Admin');
   await expect(client.getByRole('tab', { name: 'Users' })).toBeVisible();
 });
 
@@ -131,12 +131,12 @@ test('the last admin cannot be removed, but may step down once there is another'
 }) => {
   const refusal = 'The last active admin cannot be removed';
   await signIn(page, firm.planner, '/users');
-  await button(page, 'Deactivate: Priya Shah').click();
+  await button(page, 'Deactivate: First Planner').click();
   await button(dialog(page), 'Deactivate').click();
   await expect(dialog(page)).toContainText(refusal);
   await button(dialog(page), 'Cancel').click();
 
-  await button(page, 'Edit: Priya Shah').click();
+  await button(page, 'Edit: First Planner').click();
   await page.getByRole('checkbox', { name: 'Admin' }).click();
   await button(page, 'Save').click();
   await expect(words(page, refusal)).toBeVisible();

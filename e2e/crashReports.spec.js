@@ -5,7 +5,7 @@ import { formField, openPlanAs, startEntry, takePhoto } from './support/entry.js
 import { expect, PASSWORD, test as base } from './support/index.js';
 import { planAddress } from './support/plan.js';
 
-const TYPED = { Material: 'Asbestos board', Note: 'Mrs Pemberton keeps the key' };
+const TYPED = { Material: 'Asbestos board', Note: 'The caretaker keeps the key' };
 
 const test = base.extend({
   /** A stand-in for Sentry, which keeps each request's body. */

@@ -32,7 +32,9 @@ async function leaveWithWork(tablet, firm, site) {
   const labels = await logSeals(tablet, 2);
   await setActive(firm, site.technician, false);
   await tablet.context().setOffline(false);
-  await expect(tablet.getByText('Tom Okafor has 4 items waiting on this device')).toBeVisible();
+  await expect(
+    tablet.getByText('First Technician has 4 items waiting on this device'),
+  ).toBeVisible();
   return labels;
 }
 
@@ -43,8 +45,8 @@ test('ten seals logged offline survive a reassignment, each under the right name
   openAs,
 }) => {
   test.slow();
-  const { technician: tom, project, plan } = site;
-  const bea = await firm.addUser({ name: 'Bea Novak' });
+  const { technician: first, project, plan } = site;
+  const second = await firm.addUser({ name: 'Second Technician' });
   const inherited = await firm.addEntry(site, { status: 'before_taken', x: 0.85 });
   await goUnderground(tabletA, site);
   const labels = await logSeals(tabletA, 10);
@@ -52,11 +54,11 @@ test('ten seals logged offline survive a reassignment, each under the right name
 
   const office = await openAs(firm.planner, { address: `/projects/${project.id}` });
   await press(office, 'Reassign');
-  await office.getByRole('radio', { name: 'Bea Novak' }).click();
+  await office.getByRole('radio', { name: 'Second Technician' }).click();
   await press(office.getByRole('dialog'), 'Reassign');
-  await expect(office.getByRole('main').getByText('Assigned to Bea Novak')).toBeVisible();
+  await expect(office.getByRole('main').getByText('Assigned to Second Technician')).toBeVisible();
 
-  const tabletB = await openAs(bea, { address: planAddress(site, { entryId: inherited.id }) });
+  const tabletB = await openAs(second, { address: planAddress(site, { entryId: inherited.id }) });
   await takePhoto(tabletB, 'After');
   await saveEntry(tabletB);
   await expectSynced(tabletB);
@@ -67,7 +69,7 @@ test('ten seals logged offline survive a reassignment, each under the right name
 
   await press(office, '10 entries held for review');
   const card = heldCards(office).filter({ hasText: labels[0] });
-  await expect(card).toContainText(/Project was reassigned.*Tom Okafor.*New entry/);
+  await expect(card).toContainText(/Project was reassigned.*First Technician.*New entry/);
   await expect(card.getByRole('img', { name: 'The pin on Ground floor' })).toBeVisible();
   await expectPictures(card, 3);
   await expectAccessible(office);
@@ -75,16 +77,16 @@ test('ten seals logged offline survive a reassignment, each under the right name
   await expect(office.getByRole('button', { name: /held for review/ })).toHaveCount(0);
 
   expect(await authorsInLogbook(firm, site)).toEqual({
-    ...allBy(tom, labels),
-    [inherited.label]: [tom.name, tom.name, bea.name],
+    ...allBy(first, labels),
+    [inherited.label]: [first.name, first.name, second.name],
   });
   await tabletB.goto(logbookAddress(site));
-  await expect(logbookCard(tabletB, { label: labels[9] })).toContainText('Tom Okafor');
+  await expect(logbookCard(tabletB, { label: labels[9] })).toContainText('First Technician');
 
   const { items } = await firm.planner.api.get(`/projects/${project.id}/entries`);
   const photoUrls = items.flatMap((entry) => [entry.beforePhotoUrl, entry.afterPhotoUrl]);
   for (const path of [`/projects/${project.id}`, plan.imageUrl, ...photoUrls]) {
-    expect((await tom.api.send('GET', path)).status, path).toBe(404);
+    expect((await first.api.send('GET', path)).status, path).toBe(404);
   }
   await tabletA.goto(planAddress(site));
   await expect(
@@ -136,7 +138,7 @@ test('work on an entry that a planner deleted is held, and accepting restores it
 
   await office.goto(`/entries/${entry.id}`);
   await expect(office.getByTestId('timeline-step').last()).toContainText(
-    /Added the After photo.*Tom Okafor.*accepted by Priya Shah/,
+    /Added the After photo.*First Technician.*accepted by First Planner/,
   );
 });
 
@@ -159,13 +161,15 @@ test("a planner who signs in on a leaver's tablet hands the work in", async ({
 }) => {
   const labels = await leaveWithWork(tablet, firm, site);
   await signIn(tablet, firm.planner);
-  const offer = tablet.getByText('Tom Okafor has 4 unsent items on this device');
+  const offer = tablet.getByText('First Technician has 4 unsent items on this device');
   await expect(offer).toBeVisible();
   await press(tablet, 'Hand in');
   await expect(offer).toBeHidden();
 
   await press(tablet, '2 entries held for review');
-  await expect(heldCards(tablet).first()).toContainText(/Handed in from a tablet.*Tom Okafor/);
+  await expect(heldCards(tablet).first()).toContainText(
+    /Handed in from a tablet.*First Technician/,
+  );
   await acceptAll(tablet, 2);
   expect(await authorsInLogbook(firm, site)).toEqual(allBy(site.technician, labels));
 });
@@ -176,12 +180,12 @@ test('assigning from A to B and back leaves A with everything', async ({
   site,
   openAs,
 }) => {
-  const bea = await firm.addUser({ name: 'Bea Novak' });
+  const second = await firm.addUser({ name: 'Second Technician' });
   const first = await firm.addEntry(site, { status: 'finished', x: 0.85 });
   await goUnderground(tablet, site);
   const [late] = await logSeals(tablet, 1);
-  await assign(firm, site, bea);
-  const byBea = await firm.addEntry({ ...site, technician: bea }, { status: 'finished' });
+  await assign(firm, site, second);
+  const bySecond = await firm.addEntry({ ...site, technician: second }, { status: 'finished' });
   await resurface(tablet);
   await expect(tablet.getByText('No projects assigned yet')).toBeVisible();
 
@@ -190,11 +194,11 @@ test('assigning from A to B and back leaves A with everything', async ({
   await tablet.getByText('Ready offline').click();
   await press(tablet, 'Logbook');
   const cards = tablet.getByTestId('logbook-card');
-  await expectLabels(cards, [byBea, { label: late }, first]);
+  await expectLabels(cards, [bySecond, { label: late }, first]);
   await expectPictures(cards, 6);
   expect(await authorsInLogbook(firm, site)).toEqual({
     ...allBy(site.technician, [first.label, late]),
-    ...allBy(bea, [byBea.label]),
+    ...allBy(second, [bySecond.label]),
   });
 });
 
@@ -205,7 +209,7 @@ test('a held edit shows what it changes, and discarding needs a reason', async (
 }) => {
   const entries = [];
   for (let n = 0; n < 3; n += 1) entries.push(await firm.addEntry(site, { material: 'Mortar' }));
-  await assign(firm, site, await firm.addUser({ name: 'Bea Novak' }));
+  await assign(firm, site, await firm.addUser({ name: 'Second Technician' }));
   for (const { id, projectId } of entries) {
     const edit = { projectId, updatedAt: new Date().toISOString(), material: 'Batt' };
     await site.technician.api.put(`/entries/${id}`, edit);
@@ -220,7 +224,7 @@ test('a held edit shows what it changes, and discarding needs a reason', async (
   await press(office.getByRole('dialog'), 'Discard');
   await expect(office.getByText('Give a reason')).toBeVisible();
   await expectAccessible(office);
-  await answerPrompt(office, { text: 'Bea redid these', button: 'Discard' });
+  await answerPrompt(office, { text: 'A colleague redid these', button: 'Discard' });
 
   await expectLabels(heldCards(office), [entries[2]]);
   await press(office, `Accept ${entries[2].label}`);

@@ -35,7 +35,7 @@ test('the logbook filters by floor, status and label, and its address keeps them
   await signIn(page, firm.planner, logbookAddress(site));
   const cards = logbookCards(page);
   await expectLabels(cards, [above, open, finished]);
-  await expect(logbookCard(page, above)).toContainText('Level 1 · Tom Okafor');
+  await expect(logbookCard(page, above)).toContainText('Level 1 · First Technician');
   await expectPictures(cards, 4);
   expect(photos.filter((path) => !path.endsWith('/thumbnail'))).toEqual([]);
   await expectAccessible(page);

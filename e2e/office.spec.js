@@ -21,7 +21,7 @@ import {
 } from './support/office.js';
 
 const addClient = (firm, { organisation }) =>
-  firm.addUser({ role: 'client', name: 'Carla Diaz', organisationId: organisation.id });
+  firm.addUser({ role: 'client', name: 'Client Viewer', organisationId: organisation.id });
 
 test('Acceptance check 1: from an empty app to a project on the technician’s tablet', async ({
   page,
@@ -30,8 +30,8 @@ test('Acceptance check 1: from an empty app to a project on the technician’s t
 }) => {
   await page.goto(`/setup?token=${SETUP_TOKEN}`);
   await fill(page, {
-    'Your name': 'Priya Shah',
-    Email: 'priya@example.com',
+    'Your name': 'First Planner',
+    Email: 'planner@example.com',
     'Choose a password': PASSWORD,
   });
   await button(page, 'Create account').click();
@@ -39,7 +39,7 @@ test('Acceptance check 1: from an empty app to a project on the technician’s t
 
   await openSection(page, 'Users');
   await button(page, 'Invite user').click();
-  await fill(page, { Name: 'Tom Okafor', Email: 'tom@example.com' });
+  await fill(page, { Name: 'First Technician', Email: 'technician@example.com' });
   await button(page, 'Create link').click();
   const link = await page.getByTestId('invitation-link').textContent();
   await button(dialog(page), 'Close').click();
@@ -70,7 +70,7 @@ test('Acceptance check 1: from an empty app to a project on the technician’s t
   await button(page, 'New project').click();
   await fillAndSave(page, {
     Title: 'Riser sealing',
-    Technician: { label: 'Tom Okafor · no open projects' },
+    Technician: { label: 'First Technician · no open projects' },
     'Planned date': fromToday(3),
     Instructions: 'Collect the riser keys first.',
   });
@@ -138,7 +138,7 @@ test('Acceptance check 10: the planner sees a client’s flag and its comment', 
 
   await signIn(page, firm.planner, address);
   const item = cards(page, 'maintenance');
-  await expect(item).toContainText('Flagged by Carla Diaz');
+  await expect(item).toContainText('Flagged by Client Viewer');
   await expect(item).toContainText('The door on level 2 does not close.');
   await expectAccessible(page);
 

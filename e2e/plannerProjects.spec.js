@@ -25,14 +25,14 @@ async function expectRows(page, starts) {
 
 /** Besides the site's own undated project: one late, one for today and a draft. */
 async function addWeek(firm, site) {
-  const bea = await firm.addUser({ name: 'Bea Novak' });
+  const second = await firm.addUser({ name: 'Second Technician' });
   const depot = await firm.addBuilding(site.organisation, { name: 'Depot', city: 'York' });
   const add = (building, title, technician, plannedDate) =>
     firm.addProject(building, { title, technicianId: technician?.id, plannedDate });
   return {
-    bea,
+    second,
     late: await add(site.building, 'Plant room', site.technician, fromToday(-2)),
-    today: await add(depot, 'Cable trays', bea, fromToday(0)),
+    today: await add(depot, 'Cable trays', second, fromToday(0)),
     draft: await add(depot, 'Survey'),
   };
 }
@@ -42,7 +42,7 @@ test('projects are grouped, filtered and searched, and the address keeps the vie
   firm,
   site,
 }) => {
-  const { bea } = await addWeek(firm, site);
+  const { second } = await addWeek(firm, site);
   await firm.addEntry(site, { status: 'finished' });
   await firm.addEntry(site);
   await signIn(page, firm.planner);
@@ -58,19 +58,19 @@ test('projects are grouped, filtered and searched, and the address keeps the vie
   await fill(page, { 'Group by': { label: 'Technician' } });
   await expectRows(page, [
     ...['No technician', 'Survey'],
-    ...['Bea Novak', 'Cable trays'],
-    ...['Tom Okafor', 'Plant room', 'Riser sealing'],
+    ...['First Technician', 'Plant room', 'Riser sealing'],
+    ...['Second Technician', 'Cable trays'],
   ]);
   await fill(page, { 'Search projects': 'york' });
   await option(page, 'Assigned').click();
-  await expectRows(page, ['Bea Novak', 'Cable trays']);
+  await expectRows(page, ['Second Technician', 'Cable trays']);
 
   await cards(page, 'project').getByText('Cable trays').click();
   await expectTitle(page, 'Cable trays');
   await page.goBack();
   await page.reload();
   await expect(field(page, 'Search projects')).toHaveValue('york');
-  await expectRows(page, ['Bea Novak', 'Cable trays']);
+  await expectRows(page, ['Second Technician', 'Cable trays']);
 
   await option(page, 'Done').click();
   await button(page, 'Clear filters').click();
@@ -79,8 +79,8 @@ test('projects are grouped, filtered and searched, and the address keeps the vie
   await page.getByRole('checkbox', { name: 'Needs someone' }).click();
   await expectRows(page, ['No technician', 'Survey']);
 
-  await page.goto(`/projects?technicianId=${bea.id}&status=nonsense`);
-  await expect(field(page, 'Technician')).toHaveValue(bea.id);
+  await page.goto(`/projects?technicianId=${second.id}&status=nonsense`);
+  await expect(field(page, 'Technician')).toHaveValue(second.id);
   await expectRows(page, ['Today', 'Cable trays']);
 });
 
@@ -101,7 +101,7 @@ test('many projects are assigned at once, with a warning from the tablet they le
   firm,
   site,
 }) => {
-  const { bea, late, today, draft } = await addWeek(firm, site);
+  const { second, late, today, draft } = await addWeek(firm, site);
   await reportTablet(site, 3);
   await signIn(page, firm.planner);
   await page.getByRole('checkbox', { name: 'Select the group No planned date' }).click();
@@ -110,34 +110,37 @@ test('many projects are assigned at once, with a warning from the tablet they le
   await expectAccessible(page);
   await button(page, 'Assign selected').click();
 
-  await expect(dialog(page)).toContainText("Tom Okafor's tablet last synced");
+  await expect(dialog(page)).toContainText("First Technician's tablet last synced");
   await expect(dialog(page)).toContainText(
     '1 of the 2 projects ready offline. 3 items were waiting',
   );
   await button(dialog(page), 'Reassign').click();
   await expect(dialog(page)).toContainText('Choose a technician');
-  await option(page, 'Bea Novak 1 open project').click();
+  await option(page, 'Second Technician 1 open project').click();
   await button(dialog(page), 'Reassign').click();
 
-  await expect(cards(page, 'project', 'Bea Novak')).toHaveCount(4);
+  await expect(cards(page, 'project', 'Second Technician')).toHaveCount(4);
   await expect(button(page, 'Assign selected')).toBeHidden();
   for (const project of [site.project, late, today, draft]) {
-    expect(await stored(firm, project)).toMatchObject({ technicianId: bea.id, status: 'assigned' });
+    expect(await stored(firm, project)).toMatchObject({
+      technicianId: second.id,
+      status: 'assigned',
+    });
   }
 });
 
 test('a ticked project that a filter hides is left alone', async ({ page, firm, site }) => {
-  const { bea, late, draft } = await addWeek(firm, site);
+  const { second, late, draft } = await addWeek(firm, site);
   await signIn(page, firm.planner);
   await page.getByRole('checkbox', { name: 'Select Plant room' }).click();
   await page.getByRole('checkbox', { name: 'Select Survey' }).click();
   await option(page, 'Draft').click();
   await expect(words(page, '1 selected')).toBeVisible();
   await button(page, 'Assign selected').click();
-  await option(page, 'Bea Novak').click();
+  await option(page, 'Second Technician').click();
   await button(dialog(page), 'Assign').click();
   await expect(words(page, 'No projects match')).toBeVisible();
-  expect((await stored(firm, draft)).technicianId).toBe(bea.id);
+  expect((await stored(firm, draft)).technicianId).toBe(second.id);
   expect((await stored(firm, late)).technicianId).toBe(site.technician.id);
 });
 
@@ -146,7 +149,7 @@ test('a project shows whether it has arrived, and who reassigned it', async ({
   firm,
   site,
 }) => {
-  await firm.addUser({ name: 'Bea Novak' });
+  await firm.addUser({ name: 'Second Technician' });
   await firm.addEntry(site);
   await reportTablet(site, 2);
   await signIn(page, firm.planner, `/projects/${site.project.id}`);
@@ -157,14 +160,14 @@ test('a project shows whether it has arrived, and who reassigned it', async ({
     'It had the project ready offline. 2 items were waiting',
   );
   // Work has started, so Nobody is not on offer.
-  await expect(dialog(page).getByRole('radio')).toHaveText([/Bea Novak/]);
-  await option(page, 'Bea Novak').click();
+  await expect(dialog(page).getByRole('radio')).toHaveText([/Second Technician/]);
+  await option(page, 'Second Technician').click();
   await button(dialog(page), 'Reassign').click();
 
   await expect(page.getByRole('main')).toContainText(/Not arrived yet.*Never.*In progress/);
   await expect(page.getByTestId('assignment')).toHaveText([
-    /Assigned to Bea NovakBy Priya Shah, \d/,
-    /Assigned to Tom OkaforBy Priya Shah, \d/,
+    /Assigned to Second TechnicianBy First Planner, \d/,
+    /Assigned to First TechnicianBy First Planner, \d/,
   ]);
 });
 
@@ -174,13 +177,13 @@ test('two planners who edit different fields of one project both keep their chan
   site,
   openAs,
 }) => {
-  const bea = await firm.addUser({ name: 'Bea Novak' });
+  const second = await firm.addUser({ name: 'Second Technician' });
   const address = `/project-form/${site.project.id}`;
   const colleague = await openAs(await firm.addUser({ role: 'planner' }), { address });
   await signIn(page, firm.planner, address);
   await fill(page, { Title: 'Riser sealing, east core', 'Planned date': '2031-03-04' });
-  await fill(colleague, { Instructions: 'Bring a ladder.', Technician: { value: bea.id } });
-  await expect(words(colleague, "Tom Okafor's tablet has never synced")).toBeVisible();
+  await fill(colleague, { Instructions: 'Bring a ladder.', Technician: { value: second.id } });
+  await expect(words(colleague, "First Technician's tablet has never synced")).toBeVisible();
 
   for (const planner of [colleague, page]) {
     await button(planner, 'Save').click();
@@ -190,7 +193,7 @@ test('two planners who edit different fields of one project both keep their chan
     title: 'Riser sealing, east core',
     plannedDate: '2031-03-04',
     instructions: 'Bring a ladder.',
-    technicianId: bea.id,
+    technicianId: second.id,
   });
 });
 
@@ -199,12 +202,14 @@ test('a form keeps a building or technician that its picker has not listed', asy
   firm,
   site,
 }) => {
-  await firm.addUser({ name: 'Bea Novak' });
+  await firm.addUser({ name: 'Second Technician' });
   await firm.planner.api.patch(`/users/${site.technician.id}`, { active: false });
   await signIn(page, firm.planner, `/project-form/${site.project.id}`);
-  await expect(field(page, 'Technician')).toContainText(/Tom Okafor · not active.*Bea Novak/);
+  await expect(field(page, 'Technician')).toContainText(
+    /First Technician · not active.*Second Technician/,
+  );
   await fillAndSave(page, { Title: 'Risers' });
-  await expect(cards(page, 'project', 'Risers')).toContainText('Tom Okafor');
+  await expect(cards(page, 'project', 'Risers')).toContainText('First Technician');
 
   // The buildings that the first form listed are still cached, without this one.
   const annexe = await firm.addBuilding(site.organisation, { name: 'Annexe' });

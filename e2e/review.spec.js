@@ -37,7 +37,7 @@ test("a correction keeps the earlier value, and a technician's edit made meanwhi
     fireRatingMin: 90,
     sizeMm: 160,
   });
-  await expect(steps(page).last()).toContainText(/Priya Shah.*60 → 90.*Material: Mortar → Batt/);
+  await expect(steps(page).last()).toContainText(/First Planner.*60 → 90.*Material: Mortar → Batt/);
   await expectAccessible(page);
 });
 
@@ -60,11 +60,11 @@ test('sending back reopens a done project, and the history keeps every photo', a
   await answerPrompt(page, { text: 'Gap at the top', button: 'Send back' });
 
   await expect(steps(page)).toHaveText([
-    /Logged the entry.*Tom Okafor/,
+    /Logged the entry.*First Technician/,
     /Added the Before photo/,
     /Added the After photo/,
     /Added the Before photo/,
-    /Sent it back.*Priya Shah.*Gap at the top/,
+    /Sent it back.*First Planner.*Gap at the top/,
   ]);
   await expect(page.getByText('No After photo yet')).toBeVisible();
   expect((await firm.planner.api.get(`/projects/${site.project.id}`)).status).toBe('in_progress');

@@ -22,15 +22,15 @@ export async function setUpFirm(origin) {
   const planner = signedIn(
     await anyone.post('/setup', {
       token: SETUP_TOKEN,
-      name: 'Priya Shah',
-      email: 'priya@example.com',
+      name: 'First Planner',
+      email: 'planner@example.com',
       password: PASSWORD,
     }),
   );
   const { api } = planner;
   let serial = 0;
 
-  async function addUser({ role = 'technician', name = 'Tom Okafor', ...fields } = {}) {
+  async function addUser({ role = 'technician', name = 'First Technician', ...fields } = {}) {
     const email = `${role}${(serial += 1)}@example.com`;
     const { inviteToken } = await api.post('/users/invite', { role, name, email, ...fields });
     return signedIn(

@@ -10,7 +10,7 @@ export const logbookCard = (page, { label }) => logbookCards(page).filter({ hasT
 export const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
 
 export const addClient = (firm, { organisation }) =>
-  firm.addUser({ role: 'client', name: 'Cora Lindt', organisationId: organisation.id });
+  firm.addUser({ role: 'client', name: 'Client Viewer', organisationId: organisation.id });
 
 /** The labels on `cards`, as they are read: the list recycles its rows, so their order is no guide. */
 export function expectLabels(cards, entries) {

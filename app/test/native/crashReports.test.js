@@ -11,10 +11,10 @@ test.each([
     "Cannot read properties of null (reading 'label')",
   ],
   ["Property 'plan' doesn't exist", "Property 'plan' doesn't exist"],
-  ['Unexpected token, "Mrs Pemberton" is not valid JSON', 'Unexpected token, … is not valid JSON'],
-  ["No such product: 'Pemberton's mastic'", 'No such product: …'],
-  ['Refused {note: Pemberton}', 'Refused …'],
-  ['No account for tom@example.com', 'No account for …'],
+  ['Unexpected token, "The caretaker" is not valid JSON', 'Unexpected token, … is not valid JSON'],
+  ["No such product: 'caretaker's mastic'", 'No such product: …'],
+  ['Refused {note: caretaker}', 'Refused …'],
+  ['No account for technician@example.com', 'No account for …'],
   ['Failed at https://field.example/invite?token=abc', 'Failed at https://field.example/invite…'],
   ['Cannot draw data:image/jpeg;base64,AAAA', 'Cannot draw …'],
 ])('the message %j is sent as %j', (message, sent) => {
@@ -22,7 +22,12 @@ test.each([
 });
 
 test('Sentry starts only with a DSN, and learns only the id and role', async () => {
-  await tagCrashReports({ id: 'u1', role: 'technician', name: 'Tom', email: 'tom@example.com' });
+  await tagCrashReports({
+    id: 'u1',
+    role: 'technician',
+    name: 'First Technician',
+    email: 'technician@example.com',
+  });
   await startCrashReports({ dsn: null });
   await reportCrash(new Error('unheard'));
   expect(Sentry.init).not.toHaveBeenCalled();

@@ -72,7 +72,7 @@ describe('the headings of the Projects list', () => {
   test('by technician, two people of one name stay apart', () => {
     const projects = [null, 'a', 'a', 'b'].map((id) => ({
       technicianId: id,
-      technicianName: id && 'Sam Lee',
+      technicianName: id && 'A Technician',
     }));
     expect(outline(projects, 'technician')).toEqual([
       ['nobody', 1],
