@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { insertMany } from '../database/insertMany.js';
 import { isPostgres, TABLES } from '../database/open.js';
 
-// Times the widest table's columns, this stays within both databases' limits on parameters.
 const BATCH_ROWS = 500;
 
 /** A table's rows, a batch at a time. On PostgreSQL, `db` must be a transaction. */
@@ -28,8 +28,6 @@ export async function* batchesOf(db, table) {
 export async function copyTables(source, tx) {
   await tx.deleteFrom('counters').execute();
   for (const table of TABLES) {
-    for await (const rows of batchesOf(source, table)) {
-      await tx.insertInto(table).values(rows).execute();
-    }
+    for await (const rows of batchesOf(source, table)) await insertMany(tx, table, rows);
   }
 }
