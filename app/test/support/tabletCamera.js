@@ -56,10 +56,10 @@ function manipulate(source) {
       const { data, info } = await upright
         .tiff({ compression: 'none' })
         .toBuffer({ resolveWithObject: true });
-      const saveAsync = async ({ format, compress }) => ({
+      const saveAsync = async ({ format, compress = 1 }) => ({
         uri: cachedFile(
           await sharp(data)
-            .toFormat(format, { quality: compress * 100 })
+            .toFormat(format, format === 'jpeg' ? { quality: compress * 100 } : {})
             .toBuffer(),
         ),
       });
@@ -72,5 +72,5 @@ function manipulate(source) {
 jest.doMock('expo-image-picker', () => picker);
 jest.doMock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
