@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addSite, launchApp, network, renderApp } from '../support/renderApp';
 
 const button = (name) => screen.findByRole('button', { name });
-const press = async (name) => fireEvent.press(await button(name));
+const press = async (name) => void fireEvent.press(await button(name));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a new tablet asks once for its server, and refuses one without TLS', async () => {
@@ -49,5 +49,25 @@ test('Mark complete waits for every entry to be finished, and says so', async ()
   await site.office.delete(`/entries/${site.entries[1].id}`, { reason: 'Wrong wall' });
   await waitFor(async () => expect(await button('Mark complete')).toBeEnabled());
   await press('Mark complete');
+  expect(await screen.findByText(/This project is done/)).toBeOnTheScreen();
+});
+
+test('Mark complete asks first while a form has unsaved changes', async () => {
+  const site = await addSite([{ status: 'finished' }]);
+  await renderApp(site, `projects/${site.project.id}/plan?entryId=${site.entries[0].id}`);
+  await type('Note', 'Behind the duct');
+  screen.unmount();
+  launchApp(`projects/${site.project.id}`);
+  expect(await screen.findByText('1 entry has changes that are not saved.')).toBeOnTheScreen();
+
+  await press('Mark complete');
+  await press('Cancel');
+  await press('Open unsaved work');
+  expect(await screen.findByDisplayValue('Behind the duct')).toBeOnTheScreen();
+  expect((await site.office.get(`/projects/${site.project.id}`)).status).toBe('in_progress');
+
+  await press('Back');
+  await press('Mark complete');
+  await press('Complete anyway');
   expect(await screen.findByText(/This project is done/)).toBeOnTheScreen();
 });

@@ -9,9 +9,11 @@ import { Notice } from '../../../components/molecules/Notice';
 import { Columns, Page } from '../../../components/molecules/Page';
 import { ProjectSyncMarks } from '../../../components/molecules/ProjectSyncMarks';
 import { QueryState } from '../../../components/molecules/QueryState';
+import { useConfirm } from '../../../components/molecules/useConfirm';
 import { FloorPlanLinks } from '../../../components/organisms/FloorPlanLinks';
 import { ProjectFacts } from '../../../components/organisms/ProjectFacts';
 import { useIsOnline } from '../../../context/AccountContext';
+import { useUnsavedDrafts } from '../../../hooks/entries/useUnsavedDrafts';
 import { useProject } from '../../../hooks/projects/useProject';
 import { useProjectWork } from '../../../hooks/projects/useProjectWork';
 import { useAppHeldOffline } from '../../../hooks/sync/useAppHeldOffline';
@@ -59,14 +61,41 @@ function CompletionNotice({ project, pins = [], onShowPins }) {
   );
 }
 
+function DraftsNotice({ count, onOpen }) {
+  const { t } = useTranslation('work');
+  return (
+    <Notice tone="warning" icon="pencil" message={t('drafts.notice', { count })}>
+      <Button mode="outlined" icon="map-marker" label={t('drafts.open')} onPress={onOpen} />
+    </Notice>
+  );
+}
+
 function ProjectWork({ project, navigation }) {
   const { t } = useTranslation('work');
   const { pins, start, complete } = useProjectWork(project);
+  const drafts = useUnsavedDrafts(project.id);
+  const { confirm, confirmation } = useConfirm();
   const device = { isOnline: useIsOnline(), isAppHeld: useAppHeldOffline() };
   const open = (screen, params) =>
     navigation.navigate(screen, { projectId: project.id, ...params });
+
+  async function markComplete() {
+    const question = {
+      title: t('drafts.completeTitle'),
+      message: `${t('drafts.notice', { count: drafts.length })} ${t('drafts.completeHint')}`,
+      label: t('drafts.completeAnyway'),
+    };
+    if (drafts.length === 0 || (await confirm(question))) await complete.run();
+  }
+
   const floors = (
     <>
+      {drafts?.length > 0 && (
+        <DraftsNotice
+          count={drafts.length}
+          onOpen={() => open('FloorPlan', { entryId: drafts.at(-1).entryId })}
+        />
+      )}
       <FloorPlanLinks
         plans={project.floorPlans}
         marksOf={(plan) =>
@@ -109,12 +138,13 @@ function ProjectWork({ project, navigation }) {
             icon="check-all"
             tone="success"
             label={t('complete')}
-            disabled={Boolean(completionObstacle(project))}
+            disabled={!drafts || Boolean(completionObstacle(project))}
             loading={complete.isPending}
-            onPress={() => complete.run()}
+            onPress={markComplete}
           />
         )}
       </ActionRow>
+      {confirmation}
     </>
   );
 }
