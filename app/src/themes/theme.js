@@ -49,6 +49,8 @@ export const sizes = {
   header: 56,
   target: 48,
   gloveTarget: 56,
+  // The outline of every text field and picker.
+  field: 56,
   radius: 10,
   formWidth: 640,
   pageWidth: 1200,

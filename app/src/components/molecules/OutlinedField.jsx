@@ -4,7 +4,7 @@ import { FieldMessage } from '../atoms/FieldMessage';
 import { Text } from '../atoms/Text';
 
 export const outlinedInputStyle = {
-  height: sizes.gloveTarget - 2,
+  height: sizes.field - 2,
   paddingLeft: space.lg,
   paddingRight: space.lg,
   borderWidth: 0,

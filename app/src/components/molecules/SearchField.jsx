@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { colours, sizes, space, type } from '../../themes/theme';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 
 export function SearchField({ label, value, onChange, style, ...props }) {
   const { t } = useTranslation();
-  const { target } = useTheme();
   return (
     <View style={[styles.box, style]}>
       <Icon name="magnify" />
@@ -21,7 +19,7 @@ export function SearchField({ label, value, onChange, style, ...props }) {
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        style={[styles.input, { height: target }]}
+        style={styles.input}
       />
       {Boolean(value) && (
         <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />
@@ -32,6 +30,7 @@ export function SearchField({ label, value, onChange, style, ...props }) {
 
 const styles = StyleSheet.create({
   box: {
+    height: sizes.field,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.md,
@@ -43,6 +42,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    height: '100%',
     paddingHorizontal: space.sm,
     fontSize: type.body.fontSize,
     color: colours.text,

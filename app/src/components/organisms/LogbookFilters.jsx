@@ -1,28 +1,10 @@
 import { ENTRY_STATUSES } from '@bmf/rules/vocabulary';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours, sizes, space } from '../../themes/theme';
 import { ChipRow } from '../molecules/ChipRow';
-import { SearchField } from '../molecules/SearchField';
+import { PausedSearchField } from '../molecules/PausedSearchField';
 import { SelectField } from '../molecules/SelectField';
-
-const TYPING_PAUSE_MS = 250;
-
-/** Reports what is typed once the typing pauses, and follows a `value` that was set elsewhere. */
-function LabelSearch({ value = '', onChange, ...props }) {
-  const [draft, setDraft] = useState(null);
-  const report = useEffectEvent(() => {
-    onChange(draft);
-    setDraft(null);
-  });
-  useEffect(() => {
-    if (draft === null) return undefined;
-    const timer = setTimeout(() => report(), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [draft]);
-  return <SearchField value={draft ?? value} onChange={setDraft} {...props} />;
-}
 
 /** `onChange(name, value)`. With more than one of `projects`, one can be chosen. */
 export function LogbookFilters({ filters, projects, projectId, plans, onChange }) {
@@ -37,7 +19,7 @@ export function LogbookFilters({ filters, projects, projectId, plans, onChange }
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <LabelSearch
+        <PausedSearchField
           label={t('logbook.search')}
           autoCapitalize="characters"
           value={filters.search}
@@ -94,7 +76,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
-  search: { flexGrow: 1, flexBasis: 150, minWidth: 0, height: sizes.gloveTarget },
+  search: { flexGrow: 1, flexBasis: 150, minWidth: 0 },
   wholeRow: { flexBasis: '100%' },
   select: { flexGrow: 1, flexBasis: 150, minWidth: 0 },
   chips: { minHeight: sizes.gloveTarget, justifyContent: 'center' },

@@ -8,12 +8,12 @@ import { Button } from '../atoms/Button';
 import { Chip } from '../atoms/Chip';
 import { IconButton } from '../atoms/IconButton';
 import { ChipRow } from '../molecules/ChipRow';
+import { PausedSearchField } from '../molecules/PausedSearchField';
 import { RecordSelect } from '../molecules/RecordSelect';
-import { SearchField } from '../molecules/SearchField';
 import { SelectField } from '../molecules/SelectField';
 
 /** The search and filters above the Projects list. A phone folds the filters away. */
-export function ProjectFilters({ filters, typed, technicians, onType, onChange, add }) {
+export function ProjectFilters({ filters, technicians, onChange, add }) {
   const { t } = useTranslation('office');
   const { width } = useWindowDimensions();
   const [isUnfolded, setUnfolded] = useState(false);
@@ -21,7 +21,12 @@ export function ProjectFilters({ filters, typed, technicians, onType, onChange, 
   const isWide = width >= sizes.wide;
 
   const search = (
-    <SearchField label={t('projects.search')} value={typed} onChange={onType} style={styles.grow} />
+    <PausedSearchField
+      label={t('projects.search')}
+      value={filters.search}
+      onChange={(text) => onChange({ search: text || undefined })}
+      style={styles.grow}
+    />
   );
   const pickers = (
     <>
