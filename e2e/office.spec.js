@@ -197,6 +197,26 @@ test('a form names what is wrong, and keeps what was typed through a failed save
   await expectTitle(page, 'Łódź Works');
 });
 
+test('the browser asks before it closes a half-filled form, and not an untouched one', async ({
+  page,
+  firm,
+}) => {
+  const asked = [];
+  page.on('dialog', (question) => {
+    asked.push(question.type());
+    question.dismiss();
+  });
+  await signIn(page, firm.planner, '/project-form');
+  await page.reload();
+  await field(page, 'Title').click();
+  await page.keyboard.type('Plant room');
+  expect(asked).toEqual([]);
+
+  await page.close({ runBeforeUnload: true });
+  await expect.poll(() => asked).toEqual(['beforeunload']);
+  await expect(field(page, 'Title')).toHaveValue('Plant room');
+});
+
 test('a list that fails to load says so, and Retry loads it', async ({ page, firm, site }) => {
   const lists = [
     ['/projects', 'projects', 'project'],
@@ -270,7 +290,8 @@ test('every office screen has an address, passes axe and shows markup as text', 
   await expectSound();
   for (const address of pages) {
     await page.goto(address);
-    await expect(page.getByRole('main').getByText(markup, { exact: true }).first()).toBeVisible();
+    const mentions = page.getByRole('main').getByText(markup, { exact: true });
+    await expect(mentions.filter({ visible: true }).first()).toBeVisible();
     await expectSound();
   }
   for (const [address, label] of forms) {

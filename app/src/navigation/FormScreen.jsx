@@ -6,24 +6,19 @@ import { ActionRow } from '../components/molecules/ActionRow';
 import { Form, FormFailure, SubmitButton } from '../components/molecules/Form';
 import { Page } from '../components/molecules/Page';
 import { Section } from '../components/molecules/Section';
-import { useConfirm } from '../components/molecules/useConfirm';
+import { useDiscardQuestion } from '../components/molecules/useDiscardQuestion';
+import { useUnloadGuard } from '../utils/useUnloadGuard';
 
 /** Asks before typed text is left behind. */
 function LeaveGuard() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { dirty, isSubmitting } = useFormikContext();
-  const { confirm, confirmation } = useConfirm();
+  const { mayDiscard, question } = useDiscardQuestion();
+  useUnloadGuard(dirty);
   usePreventRemove(dirty && !isSubmitting, async ({ data }) => {
-    const question = {
-      title: t('leave.title'),
-      message: t('leave.message'),
-      cancelLabel: t('leave.stay'),
-    };
-    if (await confirm({ ...question, label: t('discard'), icon: 'delete', tone: 'danger' }))
-      navigation.dispatch(data.action);
+    if (await mayDiscard()) navigation.dispatch(data.action);
   });
-  return confirmation;
+  return question;
 }
 
 /**

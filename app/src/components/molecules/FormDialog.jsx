@@ -1,23 +1,18 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { useUnloadGuard } from '../../utils/useUnloadGuard';
 import { Button } from '../atoms/Button';
 import { Dialog } from './Dialog';
 import { Form, FormFailure, SubmitButton } from './Form';
-import { useConfirm } from './useConfirm';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 function Frame({ title, submit, keepsTyping, onClose, children }) {
   const { t } = useTranslation();
   const { dirty } = useFormikContext();
-  const { confirm, confirmation } = useConfirm();
-  const question = {
-    title: t('leave.title'),
-    message: t('leave.message'),
-    cancelLabel: t('leave.stay'),
-    label: t('discard'),
-    icon: 'delete',
-    tone: 'danger',
-  };
-  const close = async () => (!(keepsTyping && dirty) || (await confirm(question))) && onClose();
+  const { mayDiscard, question } = useDiscardQuestion();
+  const hasTyping = keepsTyping && dirty;
+  useUnloadGuard(hasTyping);
+  const close = async () => (!hasTyping || (await mayDiscard())) && onClose();
   const actions = (
     <>
       <Button mode="outlined" label={t('cancel')} onPress={close} />
@@ -28,7 +23,7 @@ function Frame({ title, submit, keepsTyping, onClose, children }) {
     <Dialog title={title} actions={actions} onClose={close}>
       <FormFailure />
       {children}
-      {confirmation}
+      {question}
     </Dialog>
   );
 }

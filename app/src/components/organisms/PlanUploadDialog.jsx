@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '../../themes/theme';
 import { formatBytes } from '../../utils/format';
+import { useUnloadGuard } from '../../utils/useUnloadGuard';
 import { Button } from '../atoms/Button';
 import { IconButton } from '../atoms/IconButton';
 import { Pill } from '../atoms/Pill';
@@ -51,6 +52,7 @@ function UploadRow({ row, uploads }) {
 export function PlanUploadDialog({ uploads, onClose, children }) {
   const { t } = useTranslation('plan');
   const count = uploads.rows.filter((row) => !row.plan).length;
+  useUnloadGuard(count > 0);
   const actions =
     count === 0 ? (
       <Button icon="check" label={t('upload.finish')} onPress={onClose} />

@@ -10,6 +10,7 @@ import { ActionRow } from '../../../components/molecules/ActionRow';
 import { EntryHeading } from '../../../components/molecules/EntryHeading';
 import { Form, SubmitButton } from '../../../components/molecules/Form';
 import { useConfirm } from '../../../components/molecules/useConfirm';
+import { useDiscardQuestion } from '../../../components/molecules/useDiscardQuestion';
 import { EntryDetailsFields } from '../../../components/organisms/EntryDetailsFields';
 import { useRepositories } from '../../../context/AccountContext';
 import { useDraftFields } from '../../../hooks/entries/useDraftFields';
@@ -22,7 +23,6 @@ import { OfficeNotices, SaveNotice } from './EntryNotices';
 import { EntryPhotos } from './EntryPhotos';
 
 const ALL_TOUCHED = Object.fromEntries(DETAIL_FIELDS.map((name) => [name, true]));
-const DESTROY = { icon: 'delete', tone: 'danger' };
 
 /** The server's word on a field stands until the person changes that field. */
 function refusedFields(entry, typed) {
@@ -50,6 +50,7 @@ export function EntryForm({ draft, project, entryId, isWide, onClose, onMovePin 
   const { t } = useTranslation('entry');
   const { files } = useRepositories();
   const { confirm, confirmation } = useConfirm();
+  const { mayDiscard, question } = useDiscardQuestion();
   const view = useDraftView(draft);
   const { entry, pin, canDelete } = view;
   const isDone = project.status === 'done';
@@ -64,23 +65,16 @@ export function EntryForm({ draft, project, entryId, isWide, onClose, onMovePin 
 
   async function close() {
     const { isAny, hasPhoto } = await unsavedWorkIn(draft);
-    if (isAny) {
-      const message = t(hasPhoto ? 'confirm.discardPhoto' : 'leave.message');
-      const question = {
-        title: t('leave.title'),
-        message,
-        label: t('discard'),
-        cancelLabel: t('leave.stay'),
-      };
-      if (!(await confirm({ ...question, ...DESTROY })) || !(await draft.discard())) return;
-    }
+    const message = hasPhoto ? t('confirm.discardPhoto') : undefined;
+    if (isAny && !((await mayDiscard(message)) && (await draft.discard()))) return;
     onClose();
   }
 
   async function remove() {
     const title = t('confirm.deleteTitle', { label: entry.label });
-    const question = { title, message: t('confirm.deleteMessage'), label: t('delete') };
-    if (!(await confirm({ ...question, ...DESTROY })) || !(await draft.remove())) return;
+    const words = { title, message: t('confirm.deleteMessage'), label: t('delete') };
+    if (!(await confirm({ ...words, icon: 'delete', tone: 'danger' })) || !(await draft.remove()))
+      return;
     showSuccess(t('deleted'));
     onClose();
   }
@@ -138,6 +132,7 @@ export function EntryForm({ draft, project, entryId, isWide, onClose, onMovePin 
           </ActionRow>
         )}
         {confirmation}
+        {question}
       </>
     </Form>
   );

@@ -1,0 +1,2 @@
+/** A tablet has no reload, and closes an app without asking it. */
+export function useUnloadGuard() {}
