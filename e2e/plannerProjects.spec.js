@@ -84,16 +84,57 @@ test('projects are grouped, filtered and searched, and the address keeps the vie
   await expectRows(page, ['Today', 'Cable trays']);
 });
 
-test('a long list loads its later pages as it is scrolled', async ({ page, firm, site }) => {
-  for (let day = 1; day <= 120; day += 1) {
-    await firm.addProject(site.building, { title: `Job ${day}`, plannedDate: fromToday(day) });
+async function scrollUntil(page, distance, title) {
+  await page.mouse.move(600, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, distance);
+    await expect(cards(page, 'project', title)).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+}
+
+test('a long list loads as it is scrolled, and polls only the page in view', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const jobs = [];
+  for (let day = 1; day <= 320; day += 1) {
+    const fields = { title: `Job ${day}.`, plannedDate: fromToday(day) };
+    jobs.push(await firm.addProject(site.building, fields));
+  }
+  const rename = ({ id }, title) => firm.planner.api.patch(`/projects/${id}`, { title });
+  await signIn(page, firm.planner);
+  await scrollUntil(page, 9000, 'Job 320.');
+  await page.waitForResponse(/api\/held-work\/count/);
+
+  const cursors = new Set();
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/api/projects') cursors.add(searchParams.get('after'));
+  });
+  await rename(jobs[0], 'Renamed at the top');
+  await rename(jobs[319], 'Renamed at the end');
+  await expect(cards(page, 'project', 'Renamed at the end')).toBeVisible();
+  expect([...cursors]).toEqual([expect.any(String)]);
+  await scrollUntil(page, -90_000, 'Renamed at the top');
+});
+
+test('a heading ticks its whole group, beyond the rows that have loaded', async ({
+  page,
+  firm,
+  site,
+}) => {
+  for (let job = 0; job < 230; job += 1) {
+    await firm.addProject(site.building, { plannedDate: fromToday(-3) });
   }
   await signIn(page, firm.planner);
-  await cards(page, 'project').first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(cards(page, 'project', 'Job 120')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await page.getByRole('checkbox', { name: 'Select the group Late' }).click();
+  await expect(words(page, '230 selected')).toBeVisible();
+  await button(page, 'Assign selected').click();
+  await option(page, 'First Technician').click();
+  await button(dialog(page), 'Assign').click();
+  await expect(button(page, 'Assign selected')).toBeHidden();
+  expect((await firm.planner.api.get('/projects?unassigned=true')).items).toEqual([]);
 });
 
 test('many projects are assigned at once, with a warning from the tablet they leave', async ({

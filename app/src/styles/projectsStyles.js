@@ -13,7 +13,7 @@ export const projectFilterStyles = StyleSheet.create({
 export const projectGroupStyles = StyleSheet.create({
   // The tick keeps its full target, but borrows the gaps around the cards for it.
   group: { flexDirection: 'row', alignItems: 'center', marginVertical: -6, paddingLeft: space.sm },
-  tick: { width: sizes.target, height: sizes.target },
+  tick: { width: sizes.target, height: sizes.target, justifyContent: 'center' },
   title: { flexShrink: 1, marginHorizontal: space.lg },
   rule: { flex: 1, height: 1, backgroundColor: colours.border },
 });

@@ -45,6 +45,12 @@ export const isHeading = (row) => 'projects' in row;
 /** A done project is read-only until it is reopened. */
 export const isAssignable = (project) => project.status !== 'done';
 
+/** Whether a list's next page may hold more of `group` to assign. Done projects end a group. */
+export function mayGoOn(group, { data, hasNextPage }) {
+  const last = group.projects.at(-1);
+  return hasNextPage && last.id === data.at(-1).id && isAssignable(last);
+}
+
 /** What the tablet of each technician among `projects` last said about them, most waiting first. */
 export function tabletsOf(projects) {
   const tablets = new Map();

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { projectGroupStyles as styles } from '../../styles/projectsStyles';
+import { colours } from '../../themes/theme';
 import { isAssignable } from '../../utils/projectGroups';
 import { Text } from '../atoms/Text';
 import { Tick } from '../atoms/Tick';
@@ -12,21 +13,22 @@ function titleOf({ kind, value, name }, t) {
   return t(`projects.group.${kind}`);
 }
 
-/** `onSelect(projects, isSelected)` ticks or unticks the whole group. */
-export function ProjectGroupHeading({ group, selectedIds, onSelect }) {
+/** `onSelect(group, isSelected)` ticks or unticks it whole. With `hasMore`, part is not loaded. */
+export function ProjectGroupHeading({ group, selectedIds, hasMore, isLoading, onSelect }) {
   const { t } = useTranslation('office');
   const title = titleOf(group, t);
   const projects = group.projects.filter(isAssignable);
   const ticked = projects.filter(({ id }) => selectedIds.has(id)).length;
-  const isWhole = ticked === projects.length;
+  const isWhole = !hasMore && ticked === projects.length;
   return (
     <View style={styles.group}>
       <View style={styles.tick}>
-        {projects.length > 0 && (
+        {isLoading && <ActivityIndicator aria-label={t('loading')} color={colours.primary} />}
+        {!isLoading && projects.length > 0 && (
           <Tick
             label={t('projects.selectGroup', { title })}
             checked={isWhole || (ticked > 0 && 'mixed')}
-            onPress={() => onSelect(projects, !isWhole)}
+            onPress={() => onSelect(group, !isWhole)}
           />
         )}
       </View>

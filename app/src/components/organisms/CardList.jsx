@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '../../themes/theme';
 import { Loading } from '../atoms/Loading';
@@ -7,6 +7,21 @@ import { EmptyState } from '../molecules/EmptyState';
 import { QueryState } from '../molecules/QueryState';
 
 const idOf = (item) => item.id;
+
+/** Tells a paged query which of `rows` are in view. The list itself reports only a scroll. */
+function useViewReport({ watch }, rows = []) {
+  const places = useRef([]);
+  const report = () =>
+    watch?.(
+      'inView',
+      places.current.map((index) => rows[index]?.id),
+    );
+  useEffect(report);
+  return ({ viewableItems }) => {
+    places.current = viewableItems.map(({ index }) => index);
+    report();
+  };
+}
 
 /**
  * A query's rows, with its loading, error and `empty` states (EmptyState's props). `header` stays
@@ -24,6 +39,7 @@ export function CardList({
 }) {
   const { width } = useWindowDimensions();
   const [isRefreshing, setRefreshing] = useState(false);
+  const reportView = useViewReport(query, items ?? query.data);
   const refresh = async () => {
     setRefreshing(true);
     await onRefresh().finally(() => setRefreshing(false));
@@ -50,6 +66,7 @@ export function CardList({
               query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()
             }
             onEndReachedThreshold={2}
+            onViewableItemsChanged={reportView}
             ListEmptyComponent={<EmptyState {...empty} />}
             ListFooterComponent={query.hasNextPage ? <Loading /> : null}
             tabIndex={0}

@@ -6,7 +6,7 @@ import { documentRepository } from '../../repositories/documentRepository';
 import { formatBytes } from '../../utils/format';
 import { showError } from '../../utils/toast';
 import { useAction } from '../useAction';
-import { usePagedQuery } from '../useLiveQuery';
+import { usePagedQuery } from '../usePagedQuery';
 
 export function useDocuments(buildingId) {
   const { t } = useTranslation('portal');

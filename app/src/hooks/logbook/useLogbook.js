@@ -3,7 +3,8 @@ import { useApi, useRepositories } from '../../context/AccountContext';
 import { logbookRepository } from '../../repositories/logbookRepository';
 import { useFloorPlanRepository } from '../plans/useFloorPlans';
 import { useProject } from '../projects/useProject';
-import { useLiveQuery, usePagedQuery } from '../useLiveQuery';
+import { useLiveQuery } from '../useLiveQuery';
+import { usePagedQuery } from '../usePagedQuery';
 
 /** A project's entries, or without `projectId` a building's, newest first. */
 export function useLogbook({ projectId, buildingId }, filters) {

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useApi } from '../../context/AccountContext';
 import { createOfficeRepositories } from '../../repositories/officeRepositories';
 import { useAction } from '../useAction';
-import { useLiveQuery, usePagedQuery } from '../useLiveQuery';
+import { useLiveQuery } from '../useLiveQuery';
+import { usePagedQuery } from '../usePagedQuery';
 
 // `kind` is organisations, buildings, maintenanceItems, projects or users.
 

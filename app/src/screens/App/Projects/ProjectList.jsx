@@ -8,9 +8,10 @@ import { ActionRow } from '../../../components/molecules/ActionRow';
 import { ProjectGroupHeading } from '../../../components/molecules/ProjectGroupHeading';
 import { PlannerProjectCard } from '../../../components/organisms/PlannerProjectCard';
 import { RecordList } from '../../../components/organisms/RecordList';
+import { useProjectSelection } from '../../../hooks/office/useProjectSelection';
 import { useToday } from '../../../hooks/office/useToday';
 import { assignStyles as styles } from '../../../styles/projectsStyles';
-import { isAssignable, isHeading, withGroupHeadings } from '../../../utils/projectGroups';
+import { isHeading, mayGoOn, withGroupHeadings } from '../../../utils/projectGroups';
 import { AssignDialog } from './AssignDialog';
 
 const NONE = [];
@@ -23,20 +24,19 @@ export function ProjectList({ query, order, showsPlace, ...list }) {
   const today = useToday();
   const projects = query.data ?? NONE;
   const rows = useMemo(() => withGroupHeadings(projects, order, today), [projects, order, today]);
-  const [selectedIds, setSelectedIds] = useState(new Set());
+  const selection = useProjectSelection(query, (all) => withGroupHeadings(all, order, today));
+  const { ids: selectedIds, projects: selected, select } = selection;
   const [assigning, setAssigning] = useState(null);
-  // A ticked project that a filter has since hidden is not acted on.
-  const selected = projects.filter((each) => selectedIds.has(each.id) && isAssignable(each));
-
-  function select(chosen, isSelected) {
-    const ids = new Set(selectedIds);
-    for (const { id } of chosen) ids[isSelected ? 'add' : 'delete'](id);
-    setSelectedIds(ids);
-  }
 
   const renderCard = (row) =>
     isHeading(row) ? (
-      <ProjectGroupHeading group={row} selectedIds={selectedIds} onSelect={select} />
+      <ProjectGroupHeading
+        group={row}
+        selectedIds={selectedIds}
+        hasMore={mayGoOn(row, query)}
+        isLoading={selection.loadingGroupId === row.id}
+        onSelect={selection.selectGroup}
+      />
     ) : (
       <PlannerProjectCard
         project={row}
@@ -60,11 +60,7 @@ export function ProjectList({ query, order, showsPlace, ...list }) {
       />
       {selected.length > 0 && (
         <ActionRow>
-          <IconButton
-            icon="close"
-            label={t('projects.clearSelection')}
-            onPress={() => setSelectedIds(new Set())}
-          />
+          <IconButton icon="close" label={t('projects.clearSelection')} onPress={selection.clear} />
           <Text variant="strong" role="status" style={styles.selection}>
             {t('projects.selected', { count: selected.length })}
           </Text>
