@@ -1,5 +1,3 @@
-import { lazy } from 'react';
-
 const TECHNICIAN = ['technician'];
 const PLANNER = ['planner'];
 const CLIENT = ['client'];
@@ -190,7 +188,7 @@ const ROUTES = [
     roles: ['nobody', ...EVERYONE],
     load: () => import('../screens/Auth/InvitationScreen'),
   },
-].map(({ load, ...route }) => ({ ...route, component: lazy(load) }));
+];
 
 export function routesFor(user) {
   const held = user ? [user.role, user.isAdmin && 'admin'] : ['nobody'];

@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -10,10 +9,11 @@ import { Toasts } from '../components/molecules/Toasts';
 import { AccountProvider, useIsOnline } from '../context/AccountContext';
 import { useSession } from '../context/SessionContext';
 import { colours, paperThemeFor } from '../themes/theme';
+import { onDemand } from './onDemand';
 import { RootNavigator } from './RootNavigator';
 import { screenLayout as Guarded } from './screenLayout';
 
-const TabletProvider = lazy(() => import('../context/TabletProvider'));
+const TabletProvider = onDemand(() => import('../context/TabletProvider'));
 
 const PAPER_SETTINGS = { icon: Icon };
 

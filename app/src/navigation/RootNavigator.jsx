@@ -7,6 +7,7 @@ import { routesFor } from '../data/routes';
 import { colours, fonts } from '../themes/theme';
 import { HomeNavigator } from './HomeNavigator';
 import { linkingFor } from './linking';
+import { onDemand } from './onDemand';
 import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator();
@@ -23,11 +24,17 @@ const theme = {
   },
 };
 
+const withComponent = (route) => ({ ...route, component: onDemand(route.load) });
+const drawable = ({ sections, screens }) => ({
+  sections: sections.map(withComponent),
+  screens: screens.map(withComponent),
+});
+
 /** The signed-out stack, or one role's. It is mounted afresh when the user or their role changes. */
 export function RootNavigator() {
   const { t } = useTranslation();
   const { user, opensAtHome } = useSession();
-  const [routes] = useState(() => routesFor(user));
+  const [routes] = useState(() => drawable(routesFor(user)));
   const [linking] = useState(() => linkingFor(routes));
   const formatter = (options) => [options?.title, t('appName')].filter(Boolean).join(' · ');
   return (
