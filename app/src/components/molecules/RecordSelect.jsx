@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../utils/errors';
 import { SelectField } from './SelectField';
@@ -10,8 +11,11 @@ const nameOf = (record) => record.name;
  */
 export function RecordSelect({ query, labelOf = nameOf, present, whenNone, error, ...field }) {
   const { t } = useTranslation();
-  const options = (query.data ?? []).map((each) => ({ value: each.id, label: labelOf(each) }));
-  if (present && !options.some(({ value }) => value === present.value)) options.unshift(present);
+  const options = useMemo(() => {
+    const listed = (query.data ?? []).map((each) => ({ value: each.id, label: labelOf(each) }));
+    const isMissing = present && !listed.some(({ value }) => value === present.value);
+    return isMissing ? [present, ...listed] : listed;
+  }, [query.data, labelOf, present]);
   const failure =
     !query.data && query.error && `${t('couldNotLoad')}: ${errorMessage(query.error)}`;
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
@@ -7,8 +8,19 @@ import { OutlinedField, outlinedInputStyle } from './OutlinedField';
 
 const Arrow = () => <Icon name="menu-down" />;
 
-/** `options` are `{ value, label }` with text values. Nothing chosen is `''`. */
-export function SelectField({ label, options, value, onChange, placeholder, disabled, ...frame }) {
+/**
+ * `options` are `{ value, label }` with text values. Nothing chosen is `''`. There can be thousands,
+ * which a key typed in another field must not draw again.
+ */
+export const SelectField = memo(function SelectField({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  disabled,
+  ...frame
+}) {
   const { t } = useTranslation();
   return (
     <OutlinedField label={label} {...frame}>
@@ -29,7 +41,7 @@ export function SelectField({ label, options, value, onChange, placeholder, disa
       />
     </OutlinedField>
   );
-}
+});
 
 const styles = StyleSheet.create({
   inputWeb: {
