@@ -1,14 +1,20 @@
 import { createHash } from 'node:crypto';
 import { chromium } from '@playwright/test';
 import { openBareBrowser } from '../support/bareBrowser.js';
+import { logSeal } from '../support/entry.js';
 import * as support from '../support/index.js';
 import { siteSizedJpeg, variableBytesAt } from '../support/sitePhotos.js';
 
 const { expect, launchOptions, signIn, TABLET, test, untilHeldOffline } = support;
 
 const ENTRIES = 360;
+// These go through the form. The rest skip the camera and the resizing, for speed.
+const BY_TOUCH = 5;
 
-/** Runs in the page: stages and saves as the entry form does, on the app's own open tablet. */
+/**
+ * Runs in the page: stages and saves as the entry form does, on the app's own open tablet.
+ * Gives the hashes of all the project's photos, by entry.
+ */
 async function logSeals({ count, projectId, floorPlanId, base64, variableAt }) {
   const root = document.getElementById('root');
   const key = Object.keys(root).find((name) => name.startsWith('__reactContainer'));
@@ -31,16 +37,17 @@ async function logSeals({ count, projectId, floorPlanId, base64, variableAt }) {
       source: 'camera',
     });
   };
-  const hashes = {};
   for (let index = 0; index < count; index += 1) {
     const id = crypto.randomUUID();
     const photos = { before: await stage(2 * index), after: await stage(2 * index + 1) };
     const details = { type: 'penetration', element: 'wall', fireRatingMin: 60 };
     const fields = { ...details, floorPlanId, x: index / count, y: 0.5 };
     await tablet.entries.save({ id, projectId, fields, photos });
-    hashes[id] = [photos.before.sha256, photos.after.sha256];
   }
-  return hashes;
+  const { items } = await tablet.entries.list(projectId, { limit: 1000 });
+  return Object.fromEntries(
+    items.map(({ id, beforePhoto, afterPhoto }) => [id, [beforePhoto.sha256, afterPhoto.sha256]]),
+  );
 }
 
 async function logSealsOffline(profile, baseURL, site) {
@@ -52,9 +59,15 @@ async function logSealsOffline(profile, baseURL, site) {
     await expect(page.getByText('Ready offline').first()).toBeVisible({ timeout: 60_000 });
     await untilHeldOffline(page);
     await context.setOffline(true);
+    await page.goto(support.planAddress(site));
+    for (let seal = 1; seal <= BY_TOUCH; seal += 1) {
+      const photos = [0, 1].map((slot) => support.photoFile({ seed: 2 * seal + slot }));
+      const [before, after] = await Promise.all(photos);
+      await logSeal(page, { x: seal / 12, y: 0.3, before, after });
+    }
     const jpeg = await siteSizedJpeg();
     return await page.evaluate(logSeals, {
-      count: ENTRIES,
+      count: ENTRIES - BY_TOUCH,
       projectId: site.project.id,
       floorPlanId: site.plan.id,
       base64: jpeg.toString('base64'),
@@ -65,29 +78,27 @@ async function logSealsOffline(profile, baseURL, site) {
   }
 }
 
-/** Reopens the browser with no answer from the server, then samples its memory as it uploads. */
+/**
+ * Reopens the browser with no answer from the server, then lets it upload. Gives the
+ * megabytes by which it grew: at the peak, garbage included, and once that is collected.
+ */
 async function reopenAndUpload(profile, server) {
   process.kill(server.pid, 'SIGSTOP');
   const browser = await openBareBrowser(profile, server.url);
   try {
     const badge = () => browser.textOf('sync-badge');
     await expect.poll(badge, { timeout: 60_000 }).toContain(`${2 * ENTRIES} pending`);
-    const megabytes = { held: [], withGarbage: [] };
-    let nextCollection = Infinity;
+    await browser.collectGarbage();
+    const before = await browser.memory();
+    const samples = [];
     async function sample() {
-      const waiting = Number(/\d+/.exec(await badge())?.[0] ?? 0);
-      megabytes.withGarbage.push(await browser.memory());
-      if (waiting <= nextCollection) {
-        nextCollection = Math.max(0, waiting - ENTRIES / 3);
-        await browser.collectGarbage();
-        megabytes.held.push(await browser.memory());
-      }
-      return waiting;
+      samples.push(await browser.memory());
+      return badge();
     }
-    await sample();
     process.kill(server.pid, 'SIGCONT');
-    await expect.poll(sample, { intervals: [500], timeout: 20 * 60_000 }).toBe(0);
-    return megabytes;
+    await expect.poll(sample, { intervals: [100], timeout: 20 * 60_000 }).toContain('Synced');
+    await browser.collectGarbage();
+    return { peak: Math.max(...samples) - before, held: (await browser.memory()) - before };
   } finally {
     await browser.close();
   }
@@ -118,12 +129,11 @@ test('360 entries with 720 photos made offline outlive the browser and all arriv
   try {
     const hashes = await logSealsOffline(profile, server.url, site);
     expect(new Set(Object.values(hashes).flat()).size).toBe(2 * ENTRIES);
-    const { held, withGarbage } = await reopenAndUpload(profile, server);
+    const { peak, held } = await reopenAndUpload(profile, server);
     expect(await hashesAtOffice(server.url, firm.planner, site.project)).toEqual(hashes);
 
-    // How much garbage a browser lets gather is its own choice, so that is shown and not judged.
-    console.log(`MB held: ${held.join(' ')}. Peak with garbage: ${Math.max(...withGarbage)}`);
-    expect(Math.max(...held) - held[0]).toBeLessThan(50);
+    console.log(`Memory grew by ${peak} MB at its peak, and by ${held} MB after a collection`);
+    expect(Math.max(peak, held)).toBeLessThan(50);
   } finally {
     await support.removeFolder(profile);
   }

@@ -7,6 +7,7 @@ import { createBlobFiles } from '../../src/services/database/blobFiles.js';
 import { createConnection } from '../../src/services/database/connection.js';
 import { createDocumentFiles } from '../../src/services/database/documentFiles.js';
 import { createTablet } from '../../src/services/sync/createTablet.js';
+import { createMemoryBlobs } from './memoryBlobs.js';
 import { createFileSystem } from './memoryFileSystem.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 
@@ -27,6 +28,7 @@ export function createDevice({
   newId = randomUUID,
 }) {
   const fileSystem = createFileSystem();
+  const blobs = createMemoryBlobs(fileSystem.disk);
   const databases = new Map();
   let app = null;
 
@@ -103,7 +105,7 @@ export function createDevice({
       device.api = { ...client, upload };
       device.fileStore =
         files === 'blobs'
-          ? createBlobFiles(connection, storage)
+          ? createBlobFiles({ blobs, connection, storage })
           : createDocumentFiles(fileSystem, `files-${user.id}`);
       self.tablet = await createTablet({
         connection,

@@ -11,7 +11,6 @@ async function toRequest(config) {
     Object.entries(config.headers.toJSON()).map(([name, value]) => [name.toLowerCase(), value]),
   );
   const request = { method: config.method.toUpperCase(), url: config.url + query, headers };
-  if (config.data instanceof ArrayBuffer) return { ...request, payload: Buffer.from(config.data) };
   if (!(config.data instanceof FormData)) return { ...request, payload: config.data };
   const { file, ...fields } = Object.fromEntries(config.data);
   const body = multipartBody(fields, await file.arrayBuffer());

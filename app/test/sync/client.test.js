@@ -59,21 +59,27 @@ test('cancelling a request is not being offline', async (t) => {
   assert.deepEqual(heard, []);
 });
 
-test('a 403 refreshes the session once, in case the role has changed', async (t) => {
-  let session = { accessToken: 'old', refreshToken: 'first' };
-  const renewed = { accessToken: 'new', refreshToken: 'second' };
+test('a reply that names another role refreshes the session, and a plain 403 does not', async (t) => {
+  let session = { user: { role: 'planner' }, accessToken: 'old', refreshToken: 'first' };
+  const renewed = { user: { role: 'client' }, accessToken: 'new', refreshToken: 'second' };
+  let role = 'planner';
+  let onRenewed;
+  const renewal = new Promise((resolve) => (onRenewed = resolve));
   const urls = [];
   const { api } = await connect(
     t,
     ({ url }, response) => {
       urls.push(url);
       if (url === '/api/auth/refresh') answer(response, 200, renewed);
-      else answer(response, 403, { code: 'forbidden' });
+      else answer(response.setHeader('x-bmf-access', role), 403, { code: 'forbidden' });
     },
-    { tokens: { get: () => session, set: (reply) => (session = reply) } },
+    { tokens: { get: () => session, set: (reply) => onRenewed((session = reply)) } },
   );
   await assert.rejects(api.get('/users'), { status: 403 });
-  assert.deepEqual([urls, session], [['/api/users', '/api/auth/refresh'], renewed]);
+  role = 'client';
+  await assert.rejects(api.get('/users'), { status: 403 });
+  assert.deepEqual(await renewal, renewed);
+  assert.deepEqual(urls, ['/api/users', '/api/users', '/api/auth/refresh']);
 });
 
 test('a refresh that ends after a sign-out does not sign the user back in', async (t) => {

@@ -238,3 +238,20 @@ test('a link that drops all but every other health check is not tried without pa
   await site.advance(MINUTE);
   assert.ok(probes <= 10, `${probes} probes in a minute`);
 });
+
+test('a backlog’s answers share commits, and wait no more than a second for one', async () => {
+  const restoreSignal = await site.loseSignal();
+  for (let count = 0; count < 20; count += 1) await site.save({ slots: ['before'] });
+  let uploads = 0;
+  const hangAfterTen = (request, forward) => (++uploads > 10 ? faults.stalled() : forward(request));
+  site.switchOn(hangAfterTen, UPLOADS);
+  restoreSignal();
+  await site.sync();
+  assert.equal(site.status().waiting, 20);
+
+  const statements = [];
+  site.device.beforeSql = (sql) => statements.push(sql);
+  await site.advance(SECOND);
+  assert.equal(site.status().waiting, 10);
+  assert.equal(statements.filter((sql) => sql === 'commit').length, 1);
+});

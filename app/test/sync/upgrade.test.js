@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { createConnection } from '../../src/services/database/connection.js';
 import { migrate } from '../../src/services/database/migrations.js';
+import { pathOf } from '../../src/services/sync/fileRecords.js';
 import { createDevice, sha256 } from '../support/device.js';
 import { createNetwork, faults } from '../support/network.js';
 import { asExpoDatabase } from '../support/nodeSqlite.js';
@@ -46,6 +47,23 @@ test('the first release’s database opens, and its queue goes up', async () => 
   assertHas(await tablet.handIn(), { sent: 3, left: 0 });
   const { beforePhoto, afterPhoto } = items[0];
   assert.deepEqual(sent, ['Edited offline', 'Łódź riser', beforePhoto.sha256, afterPhoto.sha256]);
+});
+
+test('the first release’s files show beside new ones, and give their room back when they go', async () => {
+  const { device, database } = deviceWithFixture();
+  const tablet = await device.open(LOGIN);
+  const [project] = await tablet.projects.list();
+  const [{ afterPhoto, afterPhotoUrl }] = (await tablet.entries.list(project.id)).items;
+  const { uri } = await tablet.files.open(afterPhotoUrl);
+  assert.equal(sha256(await device.bytesAt(uri)), afterPhoto.sha256);
+
+  await device.fileStore.write('new', Uint8Array.of(1));
+  database.prepare("insert into format_one_files values ('large', zeroblob(5e6))").run();
+  const paths = [pathOf(afterPhotoUrl), 'new', 'large'];
+  assert.deepEqual(await device.fileStore.missing(paths), []);
+  await device.fileStore.remove(['large']);
+  assert.deepEqual(await device.fileStore.missing(paths), ['large']);
+  assert.ok(database.serialize().length < 1e6);
 });
 
 test('a newer format is refused and left as it is', async () => {

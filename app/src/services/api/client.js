@@ -1,7 +1,6 @@
 import { accessOf } from '@bmf/rules/vocabulary';
 import { AxiosHeaders } from 'axios';
 import { ApiError } from './errors.js';
-import { multipart } from './multipart.js';
 import { systemClock } from './systemClock.js';
 import { createTransport } from './transport.js';
 
@@ -17,6 +16,16 @@ const OPEN_PATHS = ['/health', '/setup', '/auth/login', '/auth/accept-invite'].m
 function expiryOf(accessToken) {
   const claims = accessToken.split('.')[1].replace(/-/g, '+').replace(/_/g, '/');
   return JSON.parse(atob(claims)).exp * 1000;
+}
+
+/** An upload has its fields first and its file last. */
+function multipart(fields, filePart) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined && value !== null) data.append(name, String(value));
+  }
+  data.append('file', filePart);
+  return data;
 }
 
 /**
@@ -80,8 +89,6 @@ export function createApiClient({
     try {
       return await sendAs(session, config);
     } catch (error) {
-      // The person's role may have changed, which only a refresh tells the app.
-      if (session && error.code === 'forbidden') await Promise.allSettled([refresh(session)]);
       if (!session || error.status !== 401) throw error;
       await refresh(session);
       return sendAs(tokens.get(), config);
@@ -109,17 +116,15 @@ export function createApiClient({
     put: withBody('put'),
     patch: withBody('patch'),
 
-    /** `filePart` is a Blob or `{ content, type }` in a browser, `{ uri, name, type }` on a tablet. */
-    async upload(path, fields, filePart, { onProgress, headers, ...options } = {}) {
+    /** `filePart` is a Blob in a browser, `{ uri, name, type }` on a tablet. */
+    async upload(path, fields, filePart, { onProgress, ...options } = {}) {
       await refreshIfExpiring();
-      const body = multipart(fields, filePart);
       return request({
         replyMs: FILE_REPLY_MS,
         ...options,
         method: 'post',
         url: `/api${path}`,
-        data: body.data,
-        headers: { ...headers, ...body.headers },
+        data: multipart(fields, filePart),
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
       });
     },

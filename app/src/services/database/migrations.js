@@ -98,6 +98,8 @@ const MIGRATIONS = [
   -- The files themselves, in a browser.
   create table blobs (path text primary key, bytes blob not null);
   `,
+  // A browser now keeps its files outside the database.
+  'alter table blobs rename to format_one_files',
 ];
 
 export function migrate(connection, migrations = MIGRATIONS) {

@@ -3,6 +3,7 @@ import { createBlobFiles } from './blobFiles.js';
 import { createConnection } from './connection.js';
 import { readRegister, removeRecord } from './deviceRegister';
 import { BrowserFullError, TabletInUseError } from './errors.js';
+import { createIndexedBlobs, deleteIndexedBlobs } from './indexedBlobs';
 
 // expo-sqlite has a pool of six files in a browser, and the open database needs one as its journal.
 const MAX_DATABASES = 5;
@@ -32,6 +33,7 @@ async function makeRoomFor(database) {
   const [spare] = others.filter(({ waiting }) => !waiting).sort((a, b) => a.usedAt - b.usedAt);
   if (!spare) throw new BrowserFullError(others.map((record) => record.name));
   await deleteDatabaseAsync(`${spare.database}.db`);
+  await deleteIndexedBlobs(spare.database);
   removeRecord(spare);
 }
 
@@ -39,12 +41,13 @@ export async function openStorage(database) {
   if (!holdsLock) await lockBrowser();
   await makeRoomFor(database);
   const sqlite = await openDatabaseAsync(`${database}.db`);
-  // Each page is a call to the file system, and most of the pages are photos.
+  // Each page is a call to the file system.
   await sqlite.execAsync('pragma page_size = 16384; pragma temp_store = memory');
   const connection = createConnection(sqlite);
+  const blobs = createIndexedBlobs(database);
   return {
     connection,
-    fileStore: createBlobFiles(connection, navigator.storage),
+    fileStore: createBlobFiles({ blobs, connection, storage: navigator.storage }),
     // Not awaited: Firefox asks the person.
     persisted: navigator.storage.persist(),
   };

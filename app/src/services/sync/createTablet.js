@@ -9,7 +9,6 @@ import { handIn } from './handIn.js';
 import { createNotices } from './notices.js';
 import { createProjects } from './projects.js';
 import { createQueueActions } from './queueActions.js';
-import { totals } from './queueItems.js';
 import { createStatus } from './status.js';
 import { openStore } from './store.js';
 
@@ -66,7 +65,7 @@ export async function createTablet({
     if (topic !== 'queue') return;
     const before = status.get().waiting;
     engine?.onQueueChange();
-    status.set(totals(store.queue));
+    status.set(store.queue.totals());
     if (status.get().waiting !== before) onWaiting(status.get().waiting);
   });
   onWaiting(status.get().waiting);

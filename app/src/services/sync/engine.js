@@ -65,14 +65,14 @@ export function startEngine(tablet, restart) {
   function onSent(items) {
     const isProjectAction = (item) => !item.entryId;
     if (items.some(isProjectAction)) poll();
-    else if (items[0].kind !== 'photo' || store.queue.length === 0) report();
+    else if (items[0].kind !== 'photo' || store.queue.lanes.size === 0) report();
   }
 
   /** Tries at once everything that was waiting for its next try. */
   async function catchUp() {
     const isWaiting = (item) => item.nextTryAt && !item.refused;
-    if (store.queue.some(isWaiting))
-      await store.write((tx) => makeDue(tx, tx.queue.filter(isWaiting)));
+    if (store.queue.items().some(isWaiting))
+      await store.write((tx) => makeDue(tx, tx.queue.items().filter(isWaiting)));
     downloader.forgetFailures();
     sender.pump();
     await Promise.all([poll(), sender.smallChangesSent()]);

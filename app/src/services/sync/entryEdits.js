@@ -9,7 +9,7 @@ import { newRow } from './entryRows.js';
 import { SaveError, saving } from './errors.js';
 import { shownEntry } from './overlay.js';
 import { projectTitle } from './projects.js';
-import { isCreate, itemsOf } from './queueItems.js';
+import { isCreate } from './queueItems.js';
 import { withRecent } from './recent.js';
 
 const isEmpty = (object) => Object.keys(object).length === 0;
@@ -31,7 +31,7 @@ export function createEntryEdits({ store, fileCache, user, labelCode, newId, ser
     const ownerId = tx.row(id)?.projectId ?? projectId;
     if (!ownerId) throw new SaveError('not_found', 'This entry is no longer on the tablet.');
     const title = await projectTitle(tx, ownerId);
-    const items = () => itemsOf(tx.queue, id);
+    const items = () => tx.queue.itemsOf(id);
     const stamps = [tx.row(id)?.server, ...items()].map((known) => known?.updatedAt ?? '');
     let updatedAt = stamps.sort().at(-1);
     return {
@@ -89,7 +89,7 @@ export function createEntryEdits({ store, fileCache, user, labelCode, newId, ser
     }
   }
 
-  const present = (tx, id) => shownEntry(tx.row(id), itemsOf(tx.queue, id), user);
+  const present = (tx, id) => shownEntry(tx.row(id), tx.queue.itemsOf(id), user);
 
   return {
     /** Gives the entry, or null if the office has just taken it away. The work goes up even so. */

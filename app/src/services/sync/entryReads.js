@@ -2,7 +2,7 @@ import { labelSearchText } from '@bmf/rules/labels';
 import { LIMITS } from '@bmf/rules/limits';
 import { readRows, toRow } from './entryRows.js';
 import { shownEntry } from './overlay.js';
-import { itemsOf, syncState } from './queueItems.js';
+import { syncState } from './queueItems.js';
 
 // Sorts after every time and id.
 const NEWEST = '~ ~';
@@ -12,7 +12,7 @@ export function createEntryReads({ store, user }) {
     get: (id) =>
       store.read(async (query, queue) => {
         const [row] = await readRows(query, [id]);
-        return shownEntry(row, itemsOf(queue, id), user);
+        return shownEntry(row, queue.itemsOf(id), user);
       }),
 
     /** With `entryIds`, as an event gives them, only those pins; one that is absent has gone. */
@@ -30,7 +30,7 @@ export function createEntryReads({ store, user }) {
             );
         return JSON.parse(`[${pins ?? ''}]`).map((pin) => ({
           ...pin,
-          syncState: syncState(itemsOf(queue, pin.id)),
+          syncState: syncState(queue.itemsOf(pin.id)),
         }));
       }),
 
@@ -57,7 +57,7 @@ export function createEntryReads({ store, user }) {
         );
         const items = stored
           .slice(0, pageSize)
-          .map((row) => shownEntry(toRow(row), itemsOf(queue, row.id), user));
+          .map((row) => shownEntry(toRow(row), queue.itemsOf(row.id), user));
         const last = items.at(-1);
         return { items, next: stored.length > pageSize ? `${last.createdAt} ${last.id}` : null };
       }),

@@ -1,7 +1,6 @@
 import { OfflineError } from '../api/errors.js';
 import { createLink } from './link.js';
 import { makeDue } from './queueActions.js';
-import { totals } from './queueItems.js';
 import { createRun } from './run.js';
 import { createSender } from './sender.js';
 
@@ -11,9 +10,9 @@ import { createSender } from './sender.js';
  */
 export async function handIn(tablet, onProgress) {
   const { store, user } = tablet;
-  const total = totals(store.queue).waiting;
+  const total = store.queue.totals().waiting;
   const progress = () => {
-    const left = totals(store.queue).waiting;
+    const left = store.queue.totals().waiting;
     return { sent: total - left, left, total };
   };
   const run = createRun(tablet);
@@ -25,7 +24,7 @@ export async function handIn(tablet, onProgress) {
     onSent: () => onProgress?.(progress()),
   });
 
-  await store.write((tx) => makeDue(tx, tx.queue));
+  await store.write((tx) => makeDue(tx, tx.queue.items()));
   sender.pump();
   await run.idle();
   run.stop();

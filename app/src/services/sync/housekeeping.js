@@ -13,7 +13,10 @@ export function createHousekeeping({ store, fileStore, fileCache, status, clock 
   const removeSome = ({ expiredBy, kind }) =>
     fileCache.exclusively(async () => {
       const urls = await store.read(async (query, queue) => {
-        const waitingIds = queue.filter((item) => item.kind === 'photo').map((item) => item.id);
+        const waitingIds = queue
+          .items()
+          .filter((item) => item.kind === 'photo')
+          .map((item) => item.id);
         for (const id of waitingIds) fileCache.unsavedIds.delete(id);
         const keptIds = [...waitingIds, ...(await draftPhotoIds(query))];
         const rows = await query(

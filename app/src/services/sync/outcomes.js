@@ -3,7 +3,6 @@ import { retryDelayMs } from '@bmf/rules/queue';
 import { asDeleted, isNewer, withCopy } from './entryRows.js';
 import { keepSyncedPhotos } from './fileRecords.js';
 import { addNotices } from './notices.js';
-import { itemsOf } from './queueItems.js';
 import { forgetSentWork, recordSentWork } from './sentWork.js';
 
 const REFUSALS = [400, 403, 404, 409, 413, 415, 422];
@@ -43,7 +42,7 @@ function acceptCopy(tx, outcome) {
 }
 
 async function acceptDelete(tx, { item, body }) {
-  tx.dequeue(itemsOf(tx.queue, item.entryId));
+  tx.dequeue(tx.queue.itemsOf(item.entryId));
   const row = tx.row(item.entryId);
   // Since this delete, a planner may have brought the entry back.
   if (!body.deleted || body.version < row.version) return;
@@ -78,7 +77,7 @@ async function storeAcknowledged(tx, outcomes, { now, at }) {
   await addNotices(
     tx,
     [...heldEntries.values()]
-      .filter((item) => itemsOf(tx.queue, item.entryId).length === 0)
+      .filter((item) => tx.queue.itemsOf(item.entryId).length === 0)
       .map(({ projectId, projectTitle, label }) => {
         return { id: `held ${projectId}`, kind: 'held', projectTitle, label, at };
       }),
@@ -113,8 +112,7 @@ function afterFailure(item, { type, reason, body, ownFault }, now) {
 /** Stores what became of one request's items. `now` is the device's time, `at` the server's. */
 export async function storeOutcomes(tx, allOutcomes, { now, at }) {
   // The person may have discarded an item while it was on its way.
-  const waitingIds = new Set(tx.queue.map((item) => item.id));
-  const outcomes = allOutcomes.filter(({ item }) => waitingIds.has(item.id));
+  const outcomes = allOutcomes.filter(({ item }) => tx.queue.current(item));
 
   const accepted = outcomes.filter(({ type }) => type === 'acknowledged');
   if (accepted.length > 0) await storeAcknowledged(tx, accepted, { now, at });

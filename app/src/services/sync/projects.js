@@ -1,7 +1,6 @@
 import { nextStamp } from '@bmf/rules/merge';
 import { completionObstacle, statusAfter } from '@bmf/rules/projectStatus';
 import { SaveError, saving } from './errors.js';
-import { itemsOf, totalsByProject } from './queueItems.js';
 
 const OBSTACLES = {
   no_entries: 'Log at least one entry first.',
@@ -17,16 +16,18 @@ export async function projectTitle(tx, id) {
 
 function shownProject(row, queue) {
   const server = JSON.parse(row.server);
-  const waiting = itemsOf(queue, row.id).map((item) => item.kind);
+  const { waiting = 0, failed = 0 } = queue.totalsByProject().get(row.id) ?? {};
+  const queued = queue.itemsOf(row.id).map((item) => item.kind);
   // The first entry starts a project too.
-  const actions = row.entry_count > 0 ? ['start', ...waiting] : waiting;
+  const actions = row.entry_count > 0 ? ['start', ...queued] : queued;
   const status = actions.reduce(statusAfter, JSON.parse(row.answer)?.status ?? server.status);
   return {
     ...server,
     status,
     entryCount: row.entry_count,
     finishedCount: row.finished_count,
-    ...(totalsByProject(queue).get(row.id) ?? { waiting: 0, failed: 0 }),
+    waiting,
+    failed,
     news: row.news,
     download: {
       ready: Boolean(row.pulled) && row.files_done === row.files_total,

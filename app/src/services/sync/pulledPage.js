@@ -55,7 +55,7 @@ export async function storeProjects(tx, projects) {
   const arrivedIds = new Set(JSON.parse(ids).filter((id) => !storedById.get(id)?.server));
   makeDue(
     tx,
-    tx.queue.filter((item) => arrivedIds.has(item.projectId)),
+    tx.queue.items().filter((item) => arrivedIds.has(item.projectId)),
   );
   tx.setState({ projectIds: [...new Set([...tx.state.projectIds, ...JSON.parse(ids)])] });
 }

@@ -1,5 +1,5 @@
 import { SaveError } from './errors.js';
-import { isCreate, isFailed, itemsOf, laneOf } from './queueItems.js';
+import { isCreate, isFailed, laneOf } from './queueItems.js';
 
 const toListed = (item) => ({
   id: item.id,
@@ -28,7 +28,7 @@ export const makeDue = (tx, items) =>
 
 async function discard(tx, item) {
   if (!isFailed(item)) throw new SaveError('not_failed', 'This is being sent, and has not failed.');
-  const lane = itemsOf(tx.queue, laneOf(item));
+  const lane = tx.queue.itemsOf(laneOf(item));
   await tx.loadRows([item.entryId]);
   if (isCreate(item) && !tx.row(item.entryId).server) {
     tx.dequeue(lane);
@@ -42,20 +42,20 @@ async function discard(tx, item) {
 export function createQueueActions({ store, reconnect }) {
   const withItem = (id, action) =>
     store.write((tx) => {
-      const item = tx.queue.find((waiting) => waiting.id === id);
+      const item = tx.queue.items().find((waiting) => waiting.id === id);
       return item && action(tx, item);
     });
 
   return {
-    list: async () => store.queue.map(toListed),
+    list: async () => store.queue.items().map(toListed),
 
     async retry(id) {
-      await withItem(id, (tx, item) => makeDue(tx, itemsOf(tx.queue, laneOf(item))));
+      await withItem(id, (tx, item) => makeDue(tx, tx.queue.itemsOf(laneOf(item))));
       await reconnect();
     },
 
     async retryAll() {
-      await store.write((tx) => makeDue(tx, tx.queue));
+      await store.write((tx) => makeDue(tx, tx.queue.items()));
       await reconnect();
     },
 

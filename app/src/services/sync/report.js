@@ -1,5 +1,3 @@
-import { totals, totalsByProject } from './queueItems.js';
-
 // Sent even when unchanged, since the office shows when a tablet last synced.
 const REPEAT_AFTER_MS = 60_000;
 // Keeps the body within the server's limit.
@@ -13,12 +11,13 @@ export function createReporter({ api, store, clock }, { run }) {
     const ready = await store.query(
       'select id from projects where server is not null and pulled and files_done = files_total',
     );
-    const byProject = [...totalsByProject(store.queue)];
+    const byProject = [...store.queue.totalsByProject()];
     const body = {
       readyProjectIds: ready.map((row) => row.id),
-      waiting: totals(store.queue).waiting,
+      waiting: store.queue.totals().waiting,
       waitingByProject: Object.fromEntries(byProject.map(([id, { waiting }]) => [id, waiting])),
       waitingPhotos: store.queue
+        .items()
         .filter((item) => item.kind === 'photo')
         .slice(0, MAX_PHOTOS)
         .map(({ entryId, slot }) => ({ entryId, slot })),

@@ -3,8 +3,9 @@ import { photoPath } from '@bmf/rules/entryStatus';
 import { touchedFields } from '@bmf/rules/merge';
 import { statusAfter } from '@bmf/rules/projectStatus';
 import { SLOTS } from '@bmf/rules/vocabulary';
+import { Queue } from './queue.js';
 import { makeDue } from './queueActions.js';
-import { isCreate, itemsOf } from './queueItems.js';
+import { isCreate } from './queueItems.js';
 
 /** The server has gone back to a backup: remember what it had said, and pull from the start. */
 export async function beginRestore(tx) {
@@ -97,18 +98,17 @@ export async function offerAgain(tx, { newId }) {
   await tx.loadRows([...entryIds, ...sent.map((item) => item.entryId)]);
   const freshOf = (id) => (tx.row(id)?.version > 0 ? tx.row(id).server : null);
 
-  const known = [...sent, ...tx.queue];
+  const known = new Queue().with([...sent, ...tx.queue.items()]);
   const projects = await tx.query("select id, server ->> 'title' as title from projects");
   const titles = new Map(projects.map(({ id, title }) => [id, title]));
   const inherited = oldCopies
-    .flatMap((old) => inheritedWork(old, freshOf(old.id), itemsOf(known, old.id), newId))
+    .flatMap((old) => inheritedWork(old, freshOf(old.id), known.itemsOf(old.id), newId))
     .map((item) => ({ ...item, projectTitle: titles.get(item.projectId) }));
 
   // What was refused may only have lacked the work that now goes ahead of it.
-  makeDue(tx, tx.queue);
-  const waitingIds = new Set(tx.queue.map((item) => item.id));
+  makeDue(tx, tx.queue.items());
   const offers = await withPhotosToOffer(tx, [...sent, ...inherited], freshOf);
-  tx.enqueue(offers.filter((item) => !waitingIds.has(item.id)));
+  tx.enqueue(offers.filter((item) => !tx.queue.current(item)));
   for (const id of entryIds) tx.putRow({ ...tx.row(id), server: freshOf(id) });
   await tx.query('delete from copies_before_restore');
   tx.setState({ restoring: false });

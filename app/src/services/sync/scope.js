@@ -17,7 +17,10 @@ async function removeProject(tx, { id, title }, at) {
     { id },
   );
   for (const entry of entries) tx.touch({ entryId: entry.id, projectId: id });
-  const unsentIds = tx.queue.filter((item) => item.projectId === id).map((item) => item.entryId);
+  const unsentIds = tx.queue
+    .items()
+    .filter((item) => item.projectId === id)
+    .map((item) => item.entryId);
   await tx.loadRows(unsentIds);
   for (const entryId of unsentIds.filter(Boolean)) tx.putRow(tx.row(entryId));
 

@@ -1,10 +1,10 @@
 import { LIMITS } from '@bmf/rules/limits';
 import { retryDelayMs } from '@bmf/rules/queue';
-import { isCreate, lanes } from './queueItems.js';
 
 const LONGEST_WAIT_MS = retryDelayMs(Infinity);
 // A character takes up to three bytes, and the server limits a body's size.
 const BATCH_CHARACTERS = LIMITS.jsonBytes / 4;
+const GO_ALONE = ['photo', 'delete', 'marks'];
 
 /** How long an item has yet to wait. A wait longer than any given means the clock was set back. */
 export function waitLeft({ nextTryAt }, now) {
@@ -12,20 +12,23 @@ export function waitLeft({ nextTryAt }, now) {
   return left > LONGEST_WAIT_MS ? 0 : Math.max(0, left);
 }
 
-const isDue = (item, now) => !item.refused && waitLeft(item, now) === 0;
+const isDue = (item, now) => !item.refused && (!item.nextTryAt || waitLeft(item, now) === 0);
 
-// A delete goes first, since the photos that it discards would make the server refuse it.
-function rank(item) {
-  if (item.kind === 'delete') return 0;
-  if (item.kind === 'entry') return isCreate(item) ? 1 : 2;
-  return item.slot === 'before' ? 3 : 4;
+/** How long until the next item's wait ends, or Infinity. */
+export function soonestTry(queue, now) {
+  let soonest = Infinity;
+  const consider = (item) => {
+    if (item.nextTryAt) soonest = Math.min(soonest, waitLeft(item, now) || Infinity);
+  };
+  queue.lanes.forEach((lane) => lane.items.forEach(consider));
+  return soonest;
 }
 
 /** The items at the head of a lane that can go in one request now. */
-function nextRun(items, canGo) {
+function nextRun(lane, canGo) {
   const run = [];
-  for (const item of [...items].sort((a, b) => rank(a) - rank(b) || a.seq - b.seq)) {
-    const goesAlone = ['photo', 'delete', 'marks'].includes(item.kind);
+  for (const item of lane.inSendOrder) {
+    const goesAlone = GO_ALONE.includes(item.kind);
     if (!canGo(item) || (goesAlone && run.length > 0)) break;
     run.push(item);
     if (goesAlone || run.length === LIMITS.changesPerBatch / 4) break;
@@ -66,19 +69,24 @@ function toBatches(runs, wanted) {
 
 /** What to send next: up to `room.batches` lists of small changes, and `room.photos` photos. */
 export function nextWork(queue, { busyLanes, room, now }) {
-  const withEntryWork = new Set(queue.filter((item) => item.entryId).map((item) => item.projectId));
+  const hasEntryWork = (projectId) =>
+    queue.totalsByProject().get(projectId).waiting > queue.lanes.get(projectId).waiting;
   const canGo = (item) =>
-    isDue(item, now) && !(item.kind === 'complete' && withEntryWork.has(item.projectId));
+    isDue(item, now) && !(item.kind === 'complete' && hasEntryWork(item.projectId));
 
   const smallRuns = [];
-  const photos = [];
-  for (const [laneId, items] of lanes(queue)) {
-    const run = busyLanes.has(laneId) ? [] : nextRun(items, canGo);
-    if (run[0]?.kind === 'photo') photos.push(run[0]);
-    else if (run.length > 0) smallRuns.push(run);
-  }
+  const untriedPhotos = [];
+  const triedPhotos = [];
+  queue.lanes.forEach((lane) => {
+    const first = lane.inSendOrder[0];
+    if (busyLanes.has(lane.id) || !canGo(first)) return;
+    if (first.kind !== 'photo') smallRuns.push(nextRun(lane, canGo));
+    else if (first.attempts > 0) triedPhotos.push(first);
+    else if (untriedPhotos.length < room.photos) untriedPhotos.push(first);
+  });
+  triedPhotos.sort((a, b) => a.attempts - b.attempts);
   return {
     batches: toBatches(smallRuns, room.batches),
-    photos: photos.sort((a, b) => a.attempts - b.attempts).slice(0, room.photos),
+    photos: [...untriedPhotos, ...triedPhotos].slice(0, room.photos),
   };
 }

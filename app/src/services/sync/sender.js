@@ -2,19 +2,23 @@ import { ApiError, OfflineError } from '../api/errors.js';
 import { attemptFailed, outcomeOfError, storeOutcomes } from './outcomes.js';
 import { isCreate, laneOf } from './queueItems.js';
 import { sendChanges, sendPhoto } from './requests.js';
-import { nextWork, waitLeft } from './sendOrder.js';
+import { nextWork, soonestTry, waitLeft } from './sendOrder.js';
 
 // Small changes have places of their own, so they overtake a backlog of photos.
 const AT_ONCE = { batches: 2, photos: 4 };
 const PAUSE_AFTER_ERROR_MS = 5000;
+// While a backlog fills every place, its answers share a commit, and the screen is redrawn once.
+const GATHER = { answers: 32, ms: 1000 };
 
-/** Empties the queue for as long as `run` lasts. `onSent(items)` follows each request. */
+/** Empties the queue for as long as `run` lasts. `onSent(items)` follows each answer's storing. */
 export function createSender(tablet, { run, link, headers, isPaused = () => false, onSent }) {
   const { store, status, clock, serverNow } = tablet;
   const room = { ...AT_ONCE };
   const busyLanes = new Set();
   const batchesUnderWay = new Set();
   const retryTimer = run.timer(pump);
+  const gatherTimer = run.timer(() => run.task(storeGathered));
+  const gathered = [];
   let pausedUntil = null;
 
   /** Notes, before it can arrive, that the server may have an entry: a delete must then follow it. */
@@ -23,8 +27,7 @@ export function createSender(tablet, { run, link, headers, isPaused = () => fals
     if (firstSends.length === 0) return items;
     return store.write((tx) => {
       tx.updateItems(firstSends, () => ({ sendBegun: true }));
-      const waitingIds = new Set(tx.queue.map((item) => item.id));
-      return items.filter((item) => waitingIds.has(item.id));
+      return items.filter((item) => tx.queue.current(item));
     });
   }
 
@@ -49,35 +52,65 @@ export function createSender(tablet, { run, link, headers, isPaused = () => fals
     }
   }
 
-  async function deliver(planned) {
-    const items = await beginSend(planned);
-    const outcomes = items.length > 0 ? await exchange(items) : [];
-    if (outcomes.length === 0) return;
-    const times = { now: clock.now(), at: new Date(serverNow()).toISOString() };
-    // A stopped run stores nothing: its answers may be from before a restore.
-    await store.write((tx) => run.signal.aborted || storeOutcomes(tx, outcomes, times));
+  /** Stores the outcomes that `getOutcomes` gives for `items`, whose lanes may then go on. */
+  async function settle(items, getOutcomes) {
+    try {
+      const outcomes = await getOutcomes();
+      const times = { now: clock.now(), at: new Date(serverNow()).toISOString() };
+      // A stopped run stores nothing: its answers may be from before a restore.
+      if (outcomes.length > 0) {
+        await store.write((tx) => run.signal.aborted || storeOutcomes(tx, outcomes, times));
+      }
+      onSent(items);
+    } catch (error) {
+      // Such as a full disk. Without a pause, the same request would go again and again.
+      pausedUntil = clock.now() + PAUSE_AFTER_ERROR_MS;
+      throw error;
+    } finally {
+      for (const item of items) busyLanes.delete(laneOf(item));
+      status.endProgress(items.map((item) => item.id));
+      pump();
+    }
   }
 
-  function launch(place, items) {
-    room[place] -= 1;
-    for (const item of items) busyLanes.add(laneOf(item));
-    const task = run.task(async () => {
-      try {
-        await deliver(items);
-        onSent(items);
-      } catch (error) {
-        // Such as a full disk. Without a pause, the same request would go again and again.
-        pausedUntil = clock.now() + PAUSE_AFTER_ERROR_MS;
-        throw error;
-      } finally {
-        room[place] += 1;
-        for (const item of items) busyLanes.delete(laneOf(item));
-        batchesUnderWay.delete(task);
-        status.setProgress(items[0].id, null);
+  function launchBatch(planned) {
+    room.batches -= 1;
+    for (const item of planned) busyLanes.add(laneOf(item));
+    const task = run.task(() =>
+      settle(planned, async () => {
+        try {
+          const items = await beginSend(planned);
+          return items.length > 0 ? await exchange(items) : [];
+        } finally {
+          room.batches += 1;
+        }
+      }).finally(() => batchesUnderWay.delete(task)),
+    );
+    batchesUnderWay.add(task);
+  }
+
+  async function storeGathered() {
+    gatherTimer.cancel();
+    const outcomes = gathered.splice(0);
+    const items = outcomes.map((outcome) => outcome.item);
+    if (items.length > 0) await settle(items, () => outcomes);
+  }
+
+  function launchPhoto(item) {
+    room.photos -= 1;
+    busyLanes.add(laneOf(item));
+    run.task(async () => {
+      const answer = exchange([item]);
+      const [{ value: [outcome] = [] }] = await Promise.allSettled([answer]);
+      room.photos += 1;
+      if (outcome?.type === 'acknowledged') {
+        if (gathered.push(outcome) === 1) gatherTimer.after(GATHER.ms);
         pump();
+      } else {
+        await settle([item], () => answer);
       }
+      if (room.photos > 0 || gathered.length >= GATHER.answers) await storeGathered();
     });
-    if (place === 'batches') batchesUnderWay.add(task);
   }
 
   function pump() {
@@ -86,15 +119,12 @@ export function createSender(tablet, { run, link, headers, isPaused = () => fals
     const pause = waitLeft({ nextTryAt: pausedUntil }, now);
     if (link.isOnline() && !isPaused() && pause === 0) {
       const { batches, photos } = nextWork(store.queue, { busyLanes, room, now });
-      for (const batch of batches) launch('batches', batch);
-      for (const photo of photos) launch('photos', [photo]);
+      for (const batch of batches) launchBatch(batch);
+      for (const photo of photos) launchPhoto(photo);
     }
     status.set({ sending: busyLanes.size > 0 });
 
-    const soonest = store.queue.reduce(
-      (least, item) => Math.min(least, waitLeft(item, now) || Infinity),
-      pause || Infinity,
-    );
+    const soonest = Math.min(pause || Infinity, soonestTry(store.queue, now));
     if (soonest === Infinity) retryTimer.cancel();
     else retryTimer.after(soonest);
   }

@@ -1,11 +1,9 @@
-import { totals } from './queueItems.js';
-
 /** The snapshot behind `sync.status()`: a new object only when something in it has changed. */
 export function createStatus({ store, emit }) {
   let snapshot = {
     online: true,
     sending: false,
-    ...totals(store.queue),
+    ...store.queue.totals(),
     progress: {},
     lastSyncAt: store.state.lastSyncAt,
     storage: { low: false, freeBytes: null, persisted: true },
@@ -23,11 +21,11 @@ export function createStatus({ store, emit }) {
     set,
     setStorage: (changes) => set({ storage: { ...snapshot.storage, ...changes } }),
 
-    /** A `fraction` of null ends the item's upload. */
-    setProgress(id, fraction) {
-      const progress = { ...snapshot.progress, [id]: fraction };
-      if (fraction === null) delete progress[id];
-      set({ progress });
+    setProgress: (id, fraction) => set({ progress: { ...snapshot.progress, [id]: fraction } }),
+
+    endProgress(ids) {
+      const going = Object.entries(snapshot.progress).filter(([id]) => !ids.includes(id));
+      set({ progress: Object.fromEntries(going) });
     },
   };
 }

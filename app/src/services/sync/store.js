@@ -1,3 +1,4 @@
+import { Queue } from './queue.js';
 import { Transaction } from './transaction.js';
 
 const INITIAL_STATE = {
@@ -25,7 +26,7 @@ export async function openStore({ connection, user, emit }) {
   const items = await connection.query('select item from queue order by seq');
   const pairs = await connection.query('select key, value from state');
   const store = {
-    queue: items.map((row) => JSON.parse(row.item)),
+    queue: new Queue().with(items.map((row) => JSON.parse(row.item))),
     state: {
       ...INITIAL_STATE,
       ...Object.fromEntries(pairs.map(({ key, value }) => [key, JSON.parse(value)])),

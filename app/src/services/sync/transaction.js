@@ -1,6 +1,6 @@
 import { readRows, writeRows } from './entryRows.js';
 import { overlay } from './overlay.js';
-import { itemsOf, UNTRIED } from './queueItems.js';
+import { UNTRIED } from './queueItems.js';
 
 /**
  * One write to the tablet. Changes to the queue, the state and entry rows gather in memory, and
@@ -43,7 +43,7 @@ export class Transaction {
 
   /** What the screen shows for a loaded row. */
   shown(id) {
-    return this.row(id) ? overlay(this.row(id), itemsOf(this.queue, id), this.#user) : null;
+    return this.row(id) ? overlay(this.row(id), this.queue.itemsOf(id), this.#user) : null;
   }
 
   putRow(row) {
@@ -68,8 +68,7 @@ export class Transaction {
     let { lastSeq } = this.state;
     const added = items.map((item) => ({ ...item, ...UNTRIED, seq: item.seq ?? ++lastSeq }));
     this.setState({ lastSeq });
-    this.queue = this.queue.concat(added);
-    if (items.some((item) => item.seq)) this.queue.sort((a, b) => a.seq - b.seq);
+    this.queue = this.queue.with(added);
     for (const item of added) {
       this.#changedItems.set(item.seq, item);
       this.#touchItem(item, { reshow: true });
@@ -78,27 +77,28 @@ export class Transaction {
 
   /** Gives each of `items` that is still waiting the properties from `changesFor(item)`. */
   updateItems(items, changesFor) {
-    if (items.length === 0) return;
-    const ids = new Set(items.map((item) => item.id));
-    this.queue = this.queue.map((item) => {
-      if (!ids.has(item.id)) return item;
-      const updated = { ...item, ...changesFor(item) };
-      this.#changedItems.set(item.seq, updated);
+    const updated = this.#stillWaiting(items).map((item) => ({ ...item, ...changesFor(item) }));
+    if (updated.length === 0) return;
+    this.queue = this.queue.with(updated);
+    for (const item of updated) {
+      this.#changedItems.set(item.seq, item);
       this.#touchItem(item, { reshow: false });
-      return updated;
-    });
+    }
   }
 
   dequeue(items) {
-    if (items.length === 0) return;
-    const ids = new Set(items.map((item) => item.id));
-    this.queue = this.queue.filter((item) => {
-      if (!ids.has(item.id)) return true;
+    const removed = this.#stillWaiting(items);
+    if (removed.length === 0) return;
+    this.queue = this.queue.without(removed);
+    for (const item of removed) {
       this.#changedItems.delete(item.seq);
       this.#removedSeqs.add(item.seq);
       this.#touchItem(item, { reshow: true });
-      return false;
-    });
+    }
+  }
+
+  #stillWaiting(items) {
+    return items.map((item) => this.queue.current(item)).filter(Boolean);
   }
 
   #touchItem(item, { reshow }) {

@@ -13,7 +13,7 @@ export const BROKEN_RULES = {
   'a stamp is later than the last one seen': [
     ['rules/merge.js', 'lastSeen ? Date.parse(lastSeen) + 1 : 0', '0'],
   ],
-  'Before goes ahead of After': [[`${SYNC}/sendOrder.js`, "'before' ? 3 : 4", "'before' ? 4 : 3"]],
+  'Before goes ahead of After': [[`${SYNC}/queue.js`, "'before' ? 3 : 4", "'before' ? 4 : 3"]],
   'only the API acknowledges': [
     ['app/src/services/api/transport.js', 'Number.isNaN(serverTime) || isRedirect', 'false'],
     [
@@ -35,7 +35,7 @@ export const BROKEN_RULES = {
     [
       `${SYNC}/scope.js`,
       'await tx.loadRows(unsentIds);',
-      'tx.dequeue(tx.queue.filter((item) => item.projectId === id)); $&',
+      'tx.dequeue(tx.queue.items().filter((item) => item.projectId === id)); $&',
     ],
   ],
   'a repeat changes nothing': [
