@@ -1,6 +1,7 @@
 import { findHeldWork, holdChange } from '../heldWork/hold.js';
 import { Problem } from '../http/problems.js';
 import { findPhoto } from '../photos/effects.js';
+import { asResent } from '../sync/resent.js';
 import { findReceipt, keepReceipt, standingOn } from '../sync/senders.js';
 import { applyChange } from './applyChange.js';
 import { liveRecord, loadEntry } from './store.js';
@@ -39,8 +40,9 @@ function checkPlannerMayChange(project, entry) {
  * too late and applies the rest. Gives `{ held, repeat, tombstone, record }`, the last only to a
  * caller who may read it.
  */
-export async function submitChange(tx, sender, change) {
+export async function submitChange(tx, sender, sent) {
   const { author } = sender;
+  const change = sent.copy ? await asResent(tx, sent) : sent;
   const entry = await loadEntry(tx, change.entryId);
   const earlierHeld = await findHeldWork(tx, { entryId: entry.id, senderId: author.id });
   const projectId = entry.projectId ?? earlierHeld?.projectId ?? change.projectId;

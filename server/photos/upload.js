@@ -10,7 +10,7 @@ import { sha256Of } from '../files/originals.js';
 import { readUpload } from '../http/bodies.js';
 import { Problem, invalid } from '../http/problems.js';
 import { toPhotoForm } from '../pictures/photoForm.js';
-import { changeId, stamped } from '../sync/changes.js';
+import { changeId, signedCopy, stamped } from '../sync/changes.js';
 import { senderOf } from '../sync/senders.js';
 
 const UPLOAD = {
@@ -25,6 +25,7 @@ const UPLOAD = {
     updatedAt: instant(),
     source: choice(PHOTO_SOURCES),
     sha256: sha256(),
+    copy: signedCopy(),
   }),
 };
 
@@ -86,6 +87,7 @@ export async function takePhoto(request, reply) {
       ...{ kind: 'photo', entryId, projectId: fields.projectId, slot, updatedAt, receivedAt },
       photo: { ...photo, ...provenance, attachedAt: updatedAt, marks: [] },
       upload,
+      copy: fields.copy,
     });
   });
 

@@ -1,13 +1,18 @@
 import { object } from 'yup';
 import { entrySchema, marksSchema, reasonSchema } from '#rules/entrySchemas';
-import { choice, instant, text, uuid } from '#rules/fields';
+import { choice, instant, matching, text, uuid } from '#rules/fields';
 import { clampStamp } from '#rules/merge';
 import { valid, validEdit } from '../http/input.js';
 
 export const changeId = () => text(100);
+export const signedCopy = () =>
+  matching(/^[\w-]+\.\{/, 'Use a signature, a dot and the signed text');
 
 const envelope = object({ projectId: uuid(), changeId: changeId(), updatedAt: instant() });
-const entryEnvelope = envelope.shape({ entryId: uuid().required('Use a UUID') });
+const entryEnvelope = envelope.shape({
+  entryId: uuid().required('Use a UUID'),
+  copy: signedCopy(),
+});
 const projectEnvelope = envelope.shape({ projectId: uuid().required('Name the project') });
 const stampedEntry = entryEnvelope.shape({
   projectId: projectEnvelope.fields.projectId,

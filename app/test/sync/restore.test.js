@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { signedCopy } from '@bmf/rules/signedCopy';
+import { jpeg } from '../../../server/test/support/index.js';
 import { assertHas, CHANGES, PULLS, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
 const site = siteForEachTest();
@@ -113,4 +116,90 @@ test('inherited work that only this tablet still holds is sent back too', async 
   await site.advance(10 * SECOND);
   const { label, note, beforePhotoUrl } = entry;
   assertHas(await site.atOffice(entry), { label, note, beforePhotoUrl, afterPhotoUrl });
+});
+
+/** Tom logs a marked seal that the backup lacks, and only the tablet of his successor has it. */
+async function inheritAfterBackup() {
+  const { otherTechnician } = site.firm;
+  const other = await site.addTablet(otherTechnician);
+  await site.assignTo(otherTechnician);
+  const backup = await site.backUp();
+  const { id, beforePhoto } = await site.save({ slots: ['before'], note: 'Inherited' });
+  const marks = [{ colour: '#ff0000', points: [[0.1, 0.2]] }];
+  await site.tablet.entries.saveMarks(id, beforePhoto.id, marks);
+  await site.settle();
+  site.device.kill();
+  await site.office('post', '/held-work/accept', { ids: (await site.heldWork()).map((w) => w.id) });
+  await site.advance(10 * SECOND);
+  return { backup, other, entry: await site.atOffice({ id }) };
+}
+
+test('inherited work goes back under its author’s name, and the history says who sent it', async () => {
+  const { backup, other, entry } = await inheritAfterBackup();
+  const { technician, otherTechnician } = site.firm;
+  const authors = ({ createdByName, beforePhoto }) => [createdByName, beforePhoto.addedByName];
+  const switchOff = site.refuse(503, CHANGES);
+  await restoreAndSync(backup, other.tablet);
+  const whileWaiting = await other.tablet.entries.get(entry.id);
+  assert.deepEqual(authors(whileWaiting), [technician.name, technician.name]);
+
+  switchOff();
+  await site.sync(other.tablet);
+  assert.deepEqual(evidence(await site.atOffice(entry)), evidence(entry));
+  assert.deepEqual(authors(await site.atOffice(entry)), [technician.name, technician.name]);
+  assert.deepEqual(
+    (await site.historyOf(entry)).map(({ kind, by, resentByName }) => [kind, by, resentByName]),
+    [
+      ['created', technician.id, otherTechnician.name],
+      ['photo', technician.id, otherTechnician.name],
+      ['marks', null, otherTechnician.name],
+    ],
+  );
+});
+
+test('the office’s lost edit goes back, and not as the technician’s', async () => {
+  const entry = await site.save();
+  const backup = await site.backUp();
+  await site.advance(SECOND);
+  const edit = { projectId: site.project.id, updatedAt: site.firm.stamp(), fireRatingMin: 120 };
+  await site.office('put', `/entries/${entry.id}`, edit);
+  await site.sync();
+  await restoreAndSync(backup);
+  assertHas((await site.historyOf(entry)).at(-1), {
+    fields: { fireRatingMin: { from: 60, to: 120 } },
+    byName: null,
+    resentByName: site.firm.technician.name,
+  });
+});
+
+test('a signed copy puts nothing else under its author’s name', async () => {
+  const { backup, other, entry } = await inheritAfterBackup();
+  other.device.kill();
+  await site.restore(backup);
+  const sender = site.firm.as(await site.signIn(site.firm.otherTechnician));
+  const { id, projectId, updatedAt, floorPlanId, x, y, type, element, fireRatingMin } = entry;
+  const fields = { floorPlanId, x, y, type, element, fireRatingMin };
+  const create = {
+    kind: 'entry',
+    entryId: id,
+    projectId,
+    updatedAt,
+    fields,
+    copy: signedCopy(entry),
+  };
+  const statusOf = async (change) =>
+    (await sender.post('/sync/changes', { changes: [{ ...create, ...change }] })).body.results[0]
+      .status;
+
+  const planner = { createdBy: site.firm.planner.id };
+  assert.equal(await statusOf({ copy: signedCopy({ ...entry, ...planner }) }), 422);
+  assert.equal(await statusOf({ fields: { ...fields, fireRatingMin: 120 } }), 422);
+  assert.equal(await statusOf({ entryId: randomUUID() }), 422);
+  assert.equal(await statusOf({ kind: 'delete' }), 422);
+  assert.equal(await statusOf({}), 200);
+
+  const { id: photoId, capturedAt } = entry.beforePhoto;
+  const about = { projectId, photoId, capturedAt, copy: create.copy };
+  const upload = await sender.upload(`/entries/${id}/photos/before`, about, await jpeg());
+  assert.deepEqual([upload.status, Object.keys(upload.body.fields)], [422, ['copy']]);
 });

@@ -30,6 +30,7 @@ export function HistoryStep({ change, label, openFile, isLast }) {
       byline={joinFacts(
         change.byName,
         formatDateTime(change.at),
+        change.resentByName && t('history.resentBy', { name: change.resentByName }),
         acceptedByName && t('history.acceptedBy', { name: acceptedByName }),
       )}
       aside={photo && <ViewablePhoto size={72} {...{ photo, slot, label, openFile }} />}

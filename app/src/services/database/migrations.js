@@ -100,6 +100,12 @@ const MIGRATIONS = [
   `,
   // A browser now keeps its files outside the database.
   'alter table blobs rename to format_one_files',
+  // Pins and searches read the index alone, as the server's copy makes each row large.
+  `
+  drop index entries_by_project;
+  create index entries_by_project
+    on entries (project_id, created_at, id, label, status, floor_plan_id, pin);
+  `,
 ];
 
 export function migrate(connection, migrations = MIGRATIONS) {

@@ -22,16 +22,17 @@ const withMarks = (photo, { photoId, marks }) =>
 
 const CHANGES = {
   // Once the server has the entry, the label and the time of creation are its own.
-  entry: (entry, { fields }) => ({
+  entry: (entry, { fields, creator }) => ({
     ...fields,
+    ...creator,
     label: entry.label ?? fields.label,
     createdAt: entry.createdAt ?? fields.createdAt,
   }),
   photo: (entry, { slot, photo, updatedAt }, user) => ({
     [`${slot}Photo`]: {
-      ...photo,
       addedBy: user.id,
       addedByName: user.name,
+      ...photo,
       attachedAt: updatedAt,
       receivedAt: null,
       marks: [],

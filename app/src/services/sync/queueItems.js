@@ -3,6 +3,7 @@ import { hasFailed } from '@bmf/rules/queue';
 // A queue item is `{ id, seq, kind, projectId, entryId?, updatedAt, label, projectTitle }`, where
 // `id` is its changeId or photoId, with `attempts`, `nextTryAt`, `refused` and `reason`, and by kind:
 //   entry: fields    photo: slot, photo, photoId    marks: photoId, marks    removeAfter: photoId
+// Other people's work that goes again after a restore also has the server's signed `copy`.
 // Items and the queue itself are never changed in place.
 
 export const UNTRIED = { attempts: 0, nextTryAt: null, refused: null, reason: null };

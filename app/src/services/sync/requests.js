@@ -22,14 +22,14 @@ export async function sendChanges({ api }, items, options) {
 }
 
 export async function sendPhoto({ api, fileStore }, item, options) {
-  const { entryId, slot, projectId, photoId, updatedAt } = item;
+  const { entryId, slot, projectId, photoId, updatedAt, copy } = item;
   const { capturedAt, capturedOffset, source, sha256 } = item.photo;
   const filePart = await fileStore.uploadPart(pathOf(photoPath(photoId)));
   if (!filePart) return [refused(item, FILE_MISSING, { ownFault: true })];
 
   const reply = await api.upload(
     `/entries/${entryId}/photos/${slot}`,
-    { projectId, photoId, updatedAt, capturedAt, capturedOffset, source, sha256 },
+    { projectId, photoId, updatedAt, capturedAt, capturedOffset, source, sha256, copy },
     filePart,
     { ...options, replyMs: PHOTO_REPLY_MS[item.attempts] ?? PHOTO_REPLY_MS.at(-1) },
   );

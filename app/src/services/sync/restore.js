@@ -2,6 +2,7 @@ import { DETAIL_FIELDS, PIN_FIELDS } from '@bmf/rules/entrySchemas';
 import { photoPath } from '@bmf/rules/entryStatus';
 import { touchedFields } from '@bmf/rules/merge';
 import { statusAfter } from '@bmf/rules/projectStatus';
+import { signedCopy } from '@bmf/rules/signedCopy';
 import { SLOTS } from '@bmf/rules/vocabulary';
 import { Queue } from './queue.js';
 import { makeDue } from './queueActions.js';
@@ -45,32 +46,43 @@ async function sentWorkInDoubt(tx, entryIds) {
 
 /** Other people's work that this tablet saw, in case no tablet of theirs holds it any more. */
 function inheritedWork(old, fresh, ownItems, newId) {
-  const about = { entryId: old.id, projectId: old.projectId, label: old.label, sendBegun: true };
+  const about = {
+    entryId: old.id,
+    projectId: old.projectId,
+    label: old.label,
+    sendBegun: true,
+    copy: signedCopy(old),
+  };
   const values = Object.fromEntries([...PIN_FIELDS, ...DETAIL_FIELDS].map((n) => [n, old[n]]));
-  const edit = (fields) => ({
-    ...about,
-    id: newId(),
-    kind: 'entry',
-    fields,
-    updatedAt: old.updatedAt,
-  });
+  const change = (content) => ({ ...about, id: newId(), updatedAt: old.updatedAt, ...content });
+  const edit = (fields) => change({ kind: 'entry', fields });
+  const isBehind = !fresh || fresh.updatedAt < old.updatedAt;
   const items = [];
 
   if (!fresh && !ownItems.some(isCreate)) {
-    items.push(edit({ ...values, label: old.label, createdAt: old.createdAt }));
+    const { label, createdAt, createdBy, createdByName } = old;
+    items.push({ ...edit({ ...values, label, createdAt }), creator: { createdBy, createdByName } });
   } else {
     const ownEdits = ownItems.filter((item) => item.updatedAt <= old.updatedAt);
     const expected = Object.assign({}, fresh, ...ownEdits.map((item) => item.fields));
     const lacking = touchedFields(expected, values);
-    const isBehind = !fresh || fresh.updatedAt < old.updatedAt;
     if (isBehind && Object.keys(lacking).length > 0) items.push(edit(lacking));
   }
 
   for (const slot of SLOTS) {
     const photo = old[`${slot}Photo`];
-    if (!photo || ownItems.some((item) => item.id === photo.id)) continue;
-    const { id, attachedAt: updatedAt } = photo;
-    items.push({ ...about, id, kind: 'photo', photoId: id, slot, photo, updatedAt });
+    if (!photo) continue;
+    const { id, attachedAt: updatedAt, marks } = photo;
+    const ownKinds = ownItems.filter((item) => item.photoId === id).map((item) => item.kind);
+    if (!ownKinds.includes('photo')) {
+      items.push({ ...about, id, kind: 'photo', photoId: id, slot, photo, updatedAt });
+    }
+    const shown = fresh?.[`${slot}Photo`];
+    const lacksMarks =
+      JSON.stringify(marks) !== JSON.stringify(shown?.id === id ? shown.marks : []);
+    if (isBehind && lacksMarks && !ownKinds.includes('marks')) {
+      items.push(change({ kind: 'marks', photoId: id, marks }));
+    }
   }
   return items;
 }

@@ -36,16 +36,10 @@ function nextRun(lane, canGo) {
   return run;
 }
 
-export const toChange = ({ kind, id, projectId, entryId, updatedAt, fields, photoId, marks }) => ({
-  kind,
-  changeId: id,
-  projectId,
-  entryId,
-  updatedAt,
-  fields,
-  photoId,
-  marks,
-});
+export function toChange(item) {
+  const { kind, id, projectId, entryId, updatedAt, fields, photoId, marks, copy } = item;
+  return { kind, changeId: id, projectId, entryId, updatedAt, fields, photoId, marks, copy };
+}
 
 /** A change that has failed before goes without other entries', in case it fails their request. */
 function toBatches(runs, wanted) {
