@@ -89,7 +89,10 @@ test("a building's logbook covers its projects, and a client only reads", async 
   await page.goBack();
   await page.getByRole('combobox', { name: 'Project' }).selectOption({ label: 'All projects' });
   await press(page, 'Floor plan');
-  await press(page.getByRole('dialog', { name: 'Which project?' }), 'Plant room');
+  const choices = page.getByRole('dialog', { name: 'Which project?' });
+  await choices
+    .getByRole('button', { name: /^Plant room.*In progress · \d of 1 finished/ })
+    .click();
   await expect(page).toHaveURL(new RegExp(`/projects/${project.id}/plan`));
 });
 

@@ -5,8 +5,11 @@ import { IconButton } from '../atoms/IconButton';
 import { Text } from '../atoms/Text';
 import { ActionRow } from './ActionRow';
 
-/** Open while it is mounted. Pass `scrolls={false}` for content that scrolls by itself. */
-export function Dialog({ title, onClose, actions, scrolls = true, children, style }) {
+/**
+ * Open while it is mounted. Pass `scrolls={false}` for content that scrolls by itself, and `tall`
+ * for a list that takes whatever height it is given.
+ */
+export function Dialog({ title, onClose, actions, scrolls = true, tall, children }) {
   const { t } = useTranslation();
   return (
     <Modal
@@ -18,7 +21,7 @@ export function Dialog({ title, onClose, actions, scrolls = true, children, styl
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.dialog, style]}>
+        <View style={[styles.dialog, tall && styles.tall]}>
           <View style={styles.top}>
             <Text variant="header" role="heading" aria-level={2} style={styles.title}>
               {title}
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colours.surface,
   },
+  tall: { height: 720 },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.xl },
   title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingBottom: space.xl },

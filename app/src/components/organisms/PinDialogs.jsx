@@ -76,7 +76,7 @@ export function PinList({ pins, plans, floorPlanId, firstFilter, isSearching, on
   const isSearched = search.trim() !== '';
 
   return (
-    <Dialog title={t('pins')} scrolls={false} onClose={onClose} style={styles.tall}>
+    <Dialog title={t('pins')} scrolls={false} onClose={onClose} tall>
       <View style={styles.filters}>
         <SearchField
           label={t('searchByLabel')}
@@ -139,6 +139,5 @@ export function FloorChoice({ plans, pins, floorPlanId, onChoose, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  tall: { height: 720 },
   filters: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

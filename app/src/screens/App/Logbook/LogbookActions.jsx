@@ -7,6 +7,7 @@ import { ActionRow } from '../../../components/molecules/ActionRow';
 import { Dialog } from '../../../components/molecules/Dialog';
 import { Progress } from '../../../components/molecules/Progress';
 import { useConfirm } from '../../../components/molecules/useConfirm';
+import { ProjectChoice } from '../../../components/organisms/ProjectChoice';
 import { useIsOnline } from '../../../context/AccountContext';
 import { useUser } from '../../../context/SessionContext';
 import { useExport } from '../../../hooks/logbook/useExport';
@@ -38,27 +39,20 @@ export function LogbookActions({ projects, hasPlans, filters, isFiltered }) {
   const isNarrow = useWindowDimensions().width < sizes.formWidth;
   const { job, save, file } = useExport(filters);
   const { confirm, confirmation } = useConfirm();
-  // `{ title, choices }`, where a choice is a Button's props.
-  const [menu, setMenu] = useState(null);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  // `{ act(project) }`, while it waits to be told which.
+  const [asking, setAsking] = useState(null);
 
-  function choose(title, choices) {
-    const closingFirst = ({ onPress, ...choice }) => ({
-      ...choice,
-      onPress() {
-        setMenu(null);
-        onPress();
-      },
-    });
-    setMenu({ title, choices: choices.map(closingFirst) });
+  const forProject = (act) => () => {
+    setMenuOpen(false);
+    if (projects.length === 1) act(projects[0]);
+    else setAsking({ act });
+  };
+
+  function actOn(project) {
+    setAsking(null);
+    asking.act(project);
   }
-
-  const forProject = (act) => () =>
-    projects.length === 1
-      ? act(projects[0])
-      : choose(
-          t('logbook.whichProject'),
-          projects.map((project) => ({ label: project.title, onPress: () => act(project) })),
-        );
 
   const openPlan = ({ id }) =>
     navigation.navigate('FloorPlan', { projectId: id, floorPlanId: filters.floorPlanId });
@@ -103,17 +97,20 @@ export function LogbookActions({ projects, hasPlans, filters, isFiltered }) {
           icon="export-variant"
           label={t('export.open')}
           disabled={!isOnline}
-          onPress={() => choose(t('export.open'), [...exports].reverse())}
+          onPress={() => setMenuOpen(true)}
         />
       ) : (
         exports.map((button) => <Button key={button.label} {...button} />)
       )}
-      {menu && (
-        <Dialog title={menu.title} onClose={() => setMenu(null)}>
-          {menu.choices.map((choice, index) => (
-            <Button key={index} mode="outlined" {...choice} />
+      {isMenuOpen && (
+        <Dialog title={t('export.open')} onClose={() => setMenuOpen(false)}>
+          {[...exports].reverse().map((button) => (
+            <Button key={button.label} {...button} />
           ))}
         </Dialog>
+      )}
+      {asking && (
+        <ProjectChoice projects={projects} onChoose={actOn} onClose={() => setAsking(null)} />
       )}
       {confirmation}
     </ActionRow>
