@@ -217,6 +217,20 @@ test('the browser asks before it closes a half-filled form, and not an untouched
   await expect(field(page, 'Title')).toHaveValue('Plant room');
 });
 
+test('the browser’s Back asks before it leaves a half-filled form', async ({ page, firm }) => {
+  await signIn(page, firm.planner);
+  await button(page, 'New project').first().click();
+  await fill(page, { Title: 'Plant room' });
+  await page.goBack();
+  await button(dialog(page), 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('Plant room');
+  await expect(page).toHaveURL(/project-form/);
+
+  await page.goBack();
+  await button(dialog(page), 'Discard').click();
+  await expectTitle(page, 'Projects');
+});
+
 test('a list that fails to load says so, and Retry loads it', async ({ page, firm, site }) => {
   const lists = [
     ['/projects', 'projects', 'project'],

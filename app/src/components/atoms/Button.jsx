@@ -4,7 +4,16 @@ import { colours, sizes, tones, type } from '../../themes/theme';
 import { Icon } from './Icon';
 
 /** `mode` is contained, outlined or text. While `loading` it takes no second press. */
-export function Button({ label, mode = 'contained', tone, loading, disabled, style, ...props }) {
+export function Button({
+  label,
+  mode = 'contained',
+  tone,
+  loading,
+  disabled,
+  height,
+  style,
+  ...props
+}) {
   const iconName = loading ? 'timer-sand' : props.icon;
   const { target } = useTheme();
   const colour = tone ? tones[tone].strong : colours.primary;
@@ -18,7 +27,7 @@ export function Button({ label, mode = 'contained', tone, loading, disabled, sty
       buttonColor={mode === 'contained' ? colour : undefined}
       textColor={mode === 'contained' ? colours.onPrimary : colour}
       style={[styles.button, style]}
-      contentStyle={{ minHeight: target }}
+      contentStyle={{ minHeight: height ?? target }}
       labelStyle={type.strong}
     >
       {label}

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     ...fonts.regular,
     paddingLeft: space.md,
     marginRight: space.md,
+    textOverflow: 'ellipsis',
   },
   inputIOS: outlinedInputStyle,
   inputIOSContainer: { pointerEvents: 'none' },

@@ -4,7 +4,7 @@ import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space, tones } from '../../themes/theme';
+import { sizes, space, tones } from '../../themes/theme';
 import { Chip } from '../atoms/Chip';
 import { FieldMessage } from '../atoms/FieldMessage';
 import { Text } from '../atoms/Text';
@@ -165,7 +165,12 @@ const styles = StyleSheet.create({
   rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
   ratingField: { flexGrow: 1, width: 128 },
   // The buttons take the spare room, and wrap below the field on a phone.
-  ratingButtons: { flexGrow: 100, flexBasis: 248 },
+  ratingButtons: {
+    flexGrow: 100,
+    flexBasis: 248,
+    minHeight: sizes.field,
+    justifyContent: 'center',
+  },
   pair: { flexDirection: 'row', gap: space.sm },
   size: { width: 128 },
   material: { flex: 1 },

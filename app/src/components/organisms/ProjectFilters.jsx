@@ -88,7 +88,7 @@ export function ProjectFilters({ filters, technicians, onChange, add }) {
       <View style={styles.row}>
         {search}
         {isWide && pickers}
-        {isPhone ? phoneButtons : <Button icon="plus" {...add} />}
+        {isPhone ? phoneButtons : <Button icon="plus" height={sizes.field} {...add} />}
       </View>
       {showsFilters && !isWide && <View style={styles.row}>{pickers}</View>}
       {showsFilters && chips}

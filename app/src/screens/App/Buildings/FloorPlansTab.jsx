@@ -6,8 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Pill } from '../../../components/atoms/Pill';
-import { Dialog } from '../../../components/molecules/Dialog';
-import { Form, FormFailure, FormText, SubmitButton } from '../../../components/molecules/Form';
+import { FormText } from '../../../components/molecules/Form';
+import { FormDialog } from '../../../components/molecules/FormDialog';
 import { StatusCard } from '../../../components/molecules/StatusCard';
 import { useConfirm } from '../../../components/molecules/useConfirm';
 import { CardList } from '../../../components/organisms/CardList';
@@ -21,25 +21,17 @@ import { inFloorOrder, movedBy } from '../../../utils/planFiles';
 
 function RelabelDialog({ plan, onSave, onClose }) {
   const { t } = useTranslation('plan');
-  const save = async ({ floorLabel }) => {
-    await onSave({ id: plan.id, floorLabel });
-    onClose();
-  };
   return (
-    <Form
+    <FormDialog
+      keepsTyping
+      title={t('manage.relabel', { floor: plan.floorLabel })}
       schema={floorPlanSchema}
       initialValues={{ buildingId: plan.buildingId, floorLabel: plan.floorLabel }}
-      onSubmit={save}
+      onSubmit={({ floorLabel }) => onSave({ id: plan.id, floorLabel })}
+      onClose={onClose}
     >
-      <Dialog
-        title={t('manage.relabel', { floor: plan.floorLabel })}
-        actions={<SubmitButton />}
-        onClose={onClose}
-      >
-        <FormText name="floorLabel" label={t('upload.floorLabel')} autoFocus />
-        <FormFailure />
-      </Dialog>
-    </Form>
+      <FormText name="floorLabel" label={t('upload.floorLabel')} autoFocus />
+    </FormDialog>
   );
 }
 

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Notice } from '../../../components/molecules/Notice';
 import { Progress } from '../../../components/molecules/Progress';
-import { useHandIn } from '../../../hooks/heldWork/useHandIn';
 import { heldWorkStyles as styles } from '../../../styles/heldWorkStyles';
 
-/** Offers a planner each colleague's unsent work on this device. It is nothing where none waits. */
-export function HandInNotice() {
+/** Offers a planner each colleague's unsent work on this device, as useHandIn gives it. */
+export function HandInNotice({ owners, sending, handIn }) {
   const { t } = useTranslation('portal');
-  const { owners, sending, handIn } = useHandIn();
   return owners.map(({ userId, name, waiting }) => (
     <Notice
       key={userId}

@@ -6,6 +6,7 @@ import { Chip } from '../../../components/atoms/Chip';
 import { ActionRow } from '../../../components/molecules/ActionRow';
 import { PromptDialog } from '../../../components/molecules/PromptDialog';
 import { CardList } from '../../../components/organisms/CardList';
+import { useHandIn } from '../../../hooks/heldWork/useHandIn';
 import { useHeldWork } from '../../../hooks/heldWork/useHeldWork';
 import { useKeptFiles } from '../../../hooks/heldWork/useKeptFiles';
 import { Screen } from '../../../navigation/Screen';
@@ -51,6 +52,7 @@ function SelectionBar({ count, total, isBusy, onSelectAll, onAccept, onDiscard }
 export default function HeldWorkScreen() {
   const { t } = useTranslation('portal');
   const { query, accept, discard } = useHeldWork();
+  const handingIn = useHandIn();
   const openPlan = useKeptFiles();
   // By an entry's first item, so that later work on a settled entry does not arrive selected.
   const [selection, setSelection] = useState(() => new Set());
@@ -73,7 +75,7 @@ export default function HeldWorkScreen() {
       <CardList
         grid
         query={query}
-        header={<HandInNotice />}
+        header={handingIn.owners.length > 0 && <HandInNotice {...handingIn} />}
         empty={{
           icon: 'inbox-outline',
           title: t('heldWork.empty'),

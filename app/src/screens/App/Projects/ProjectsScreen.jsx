@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { ProjectFilters } from '../../../components/organisms/ProjectFilters';
+import { useHandIn } from '../../../hooks/heldWork/useHandIn';
 import { useProjectFilters } from '../../../hooks/office/useProjectFilters';
 import { useAllRecords, useRecords } from '../../../hooks/office/useRecords';
 import { Screen } from '../../../navigation/Screen';
@@ -14,6 +15,7 @@ export default function ProjectsScreen({ navigation }) {
   const { filters } = controls;
   const query = useRecords('projects', filters, { placeholderData: keepPreviousData });
   const technicians = useAllRecords('users', { role: 'technician' });
+  const handingIn = useHandIn();
   const add = { label: t('projects.add'), onPress: () => navigation.navigate('ProjectForm') };
 
   const noMatch = {
@@ -34,7 +36,7 @@ export default function ProjectsScreen({ navigation }) {
         order={filters.order}
         header={
           <>
-            <HandInNotice />
+            <HandInNotice {...handingIn} />
             <ProjectFilters {...controls} technicians={technicians} add={add} />
           </>
         }
