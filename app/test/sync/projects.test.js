@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sharp from 'sharp';
+import { jpeg, ok } from '../../../server/test/support/index.js';
 import { sha256 } from '../support/device.js';
 import { faults } from '../support/network.js';
 import { assertHas, CHANGES, MINUTE, PULLS, SECOND, UPLOADS, siteForEachTest } from './site.js';
@@ -29,6 +31,38 @@ test('an assigned project loads by itself, opens offline, and the office sees it
     download: { ready: true, done: 1, total: 1 },
   });
   assert.equal(await hashOnDevice(site, site.plan.imageUrl), site.plan.imageSha256);
+});
+
+test('a large sheet is ready only with its detail tiles, which then open offline', async () => {
+  const switchOff = site.refuse(503, /\/tiles\/0$/);
+  const sheet = { width: 5000, height: 1000, channels: 3, background: 'white' };
+  const drawing = await sharp({ create: sheet }).png().toBuffer();
+  const floor = { buildingId: site.building.id, floorLabel: 'Roof' };
+  const { tiles } = (await site.office('upload', '/floor-plans', floor, drawing)).detail;
+  await site.sync();
+  const total = 2 + tiles.length;
+  assertHas(await shown(), { download: { ready: false, done: total - 1, total } });
+  switchOff();
+  await site.sync();
+  await site.loseSignal();
+  await site.restart();
+  assert.equal((await shown()).download.ready, true);
+  for (const tile of tiles) assert.equal(await hashOnDevice(site, tile.url), tile.sha256);
+});
+
+test('a long download is not counted again after every file', async () => {
+  const { firm } = site;
+  const photo = await jpeg();
+  for (let count = 0; count < 200; count += 1) {
+    const { id } = await firm.addEntry(site);
+    const taken = { capturedAt: firm.stamp() };
+    await ok(firm.technician.upload(`/entries/${id}/photos/before`, taken, photo));
+  }
+  let counts = 0;
+  site.device.beforeSql = (sql) => (counts += Number(sql.includes('set files_done')));
+  await site.sync();
+  assertHas(await shown(), { download: { ready: true, done: 201, total: 201 } });
+  assert.ok(counts < 60, `Counted ${counts} times`);
 });
 
 test('a plan that arrives damaged is not kept, and is fetched again', async () => {

@@ -1,12 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useTablet } from '../../context/TabletContext';
 import { onSignalChange } from '../../services/signal/onSignalChange';
+import { useKeepAwakeWhile } from './useKeepAwakeWhile';
 import { useSyncStatus } from './useSyncStatus';
 
-const AWAKE_TAG = 'uploading';
 const REFRESH_AT_MOST_EVERY_MS = 300;
 
 /** Redraws what a change touched: at once, and no more than a few times a second in a backlog. */
@@ -33,7 +32,7 @@ function refreshOnChange(tablet, queryClient) {
 export function useSyncTriggers() {
   const tablet = useTablet();
   const queryClient = useQueryClient();
-  const isSending = useSyncStatus((status) => status.sending);
+  useKeepAwakeWhile(useSyncStatus((status) => status.sending));
 
   useEffect(() => refreshOnChange(tablet, queryClient), [tablet, queryClient]);
 
@@ -49,16 +48,4 @@ export function useSyncTriggers() {
       stopListening();
     };
   }, [tablet]);
-
-  useEffect(() => {
-    if (!isSending) return undefined;
-    // A browser may refuse the wake lock, and the upload goes on without it.
-    const held = activateKeepAwakeAsync(AWAKE_TAG).then(
-      () => true,
-      () => false,
-    );
-    return () => {
-      held.then((isHeld) => isHeld && deactivateKeepAwake(AWAKE_TAG));
-    };
-  }, [isSending]);
 }

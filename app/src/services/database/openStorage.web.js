@@ -26,15 +26,34 @@ function lockBrowser() {
   });
 }
 
+/** The register can lag behind a database, and knows nothing of a draft's photos. */
+async function holdsWork({ database }) {
+  const sqlite = await openDatabaseAsync(`${database}.db`);
+  try {
+    // A database that was removed just before the page closed comes back empty.
+    const [{ user_version: format }] = await sqlite.getAllAsync('pragma user_version');
+    if (format === 0) return false;
+    const [work] = await sqlite.getAllAsync(
+      "select 1 from queue union all select 1 from drafts where photo_ids <> '[]' limit 1",
+    );
+    return Boolean(work);
+  } finally {
+    await sqlite.closeAsync();
+  }
+}
+
 /** Gives up the longest-unused database that has nothing waiting. It can be pulled again. */
 async function makeRoomFor(database) {
   const others = readRegister().filter((record) => record.database !== database);
   if (others.length < MAX_DATABASES) return;
-  const [spare] = others.filter(({ waiting }) => !waiting).sort((a, b) => a.usedAt - b.usedAt);
-  if (!spare) throw new BrowserFullError(others.map((record) => record.name));
-  await deleteDatabaseAsync(`${spare.database}.db`);
-  await deleteIndexedBlobs(spare.database);
-  removeRecord(spare);
+  for (const other of others.sort((a, b) => a.usedAt - b.usedAt)) {
+    if (await holdsWork(other)) continue;
+    await deleteIndexedBlobs(other.database);
+    await deleteDatabaseAsync(`${other.database}.db`);
+    removeRecord(other);
+    return;
+  }
+  throw new BrowserFullError(others.map((record) => record.name));
 }
 
 export async function openStorage(database) {

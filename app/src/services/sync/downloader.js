@@ -6,6 +6,8 @@ import { DamagedDownloadError } from './fileCache.js';
 import { waitLeft } from './sendOrder.js';
 
 const AT_ONCE = 2;
+// A count reads through every wanted file, so a long download is counted only so many times.
+const PROGRESS_STEPS = 50;
 // The last of the space is for new photos, which cannot be fetched again.
 const RESERVED_BYTES = 100 * MEGABYTE;
 
@@ -41,7 +43,6 @@ export function createDownloader({ store, fileCache, status, clock }, { run, lin
     try {
       await fileCache.download(url, sha256, run.signal);
       failures.delete(url);
-      await store.write(recountDownloads);
     } catch (error) {
       if (error instanceof OfflineError && !(await link.confirm())) return;
       const attempts = (failures.get(url)?.attempts ?? 0) + 1;
@@ -73,9 +74,16 @@ export function createDownloader({ store, fileCache, status, clock }, { run, lin
       const due = [...new Map(wanted.map((file) => [file.url, file])).values()].filter(
         ({ url }) => waitLeft(failures.get(url) ?? {}, clock.now()) === 0,
       );
-      await Promise.all(due.map((file) => limit(() => run.task(() => download(file)))));
-      // A screen may have fetched the last of them.
-      if (wanted.length === 0) await store.write(recountDownloads);
+      const step = Math.ceil(due.length / PROGRESS_STEPS);
+      let ended = 0;
+      async function downloadAndCount(file) {
+        await download(file);
+        ended += 1;
+        if (ended % step === 0 && canDownload()) await store.write(recountDownloads);
+      }
+      await Promise.all(due.map((file) => limit(() => run.task(() => downloadAndCount(file)))));
+      // Also when nothing was wanted: a screen may have fetched the last of them.
+      if (due.length > 0 || wanted.length === 0) await store.write(recountDownloads);
     },
   };
 }
