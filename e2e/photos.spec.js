@@ -17,6 +17,9 @@ import {
   photoFile,
   pinch,
   pointIn,
+  PORTRAIT,
+  signIn,
+  tapPin,
   test,
 } from './support/index.js';
 import { quartersFile } from './support/pictures.js';
@@ -156,6 +159,25 @@ test.describe('during an upload', () => {
     await expectSynced(page);
     await expectInOffice(firm, site, (e) => [e.status, e.finishedAt], [['before_taken', null]]);
   });
+});
+
+test('a stroke that starts beside the photo does not swipe the browser back', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const entry = await firm.addEntry(site, { status: 'before_taken' });
+  await page.setViewportSize(PORTRAIT);
+  await signIn(page, site.technician);
+  await page.getByText('Riser sealing').tap();
+  await page.getByRole('button', { name: 'Ground floor' }).tap();
+  await tapPin(page, entry);
+  await formButton(page, 'Mark up Before photo').tap();
+  const surface = page.getByRole('img', { name: 'Drawing area' });
+  await drag(page, await pointIn(surface, 0.2, -0.1), await pointIn(surface, 0.8, 0));
+  await drag(page, await pointIn(surface, 0.2, 0.5), await pointIn(surface, 0.8, 0.5));
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
+  await expect(page.getByText('Discard your marks?')).toBeVisible();
 });
 
 test('marks are drawn offline with undo and redo, and a viewer can hide them', async ({

@@ -11,10 +11,11 @@
       body,
       #root {
         height: 100%;
+        /* A stray swipe must not go back or reload. Chrome reads this from html, not body. */
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
       }
       #root {
         display: flex;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStrokes } from '../../hooks/photos/useStrokes';
 import { colours, sizes, space, tones } from '../../themes/theme';
+import { useUnloadGuard } from '../../utils/useUnloadGuard';
 import { Button } from '../atoms/Button';
 import { IconButton } from '../atoms/IconButton';
 import { Touchable } from '../atoms/Touchable';
@@ -42,6 +43,7 @@ export function MarkupEditor({ photo, title, openFile, failure, onSave, onClose 
   const [colour, setColour] = useState(PENS.red);
   const [isSaving, setSaving] = useState(false);
   const { confirm, confirmation } = useConfirm();
+  useUnloadGuard(isChanged);
 
   async function save() {
     setSaving(true);
