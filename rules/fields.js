@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { mixed } from 'yup';
 
 // Each builder tidies a value as people type it and refuses the rest. They start from `mixed`
@@ -74,8 +73,11 @@ export const email = () =>
     (typed) => lowerCase(typed.normalize('NFC')),
   );
 
+// A day past the month's end would roll over into the next month.
 const isCalendarDate = (value) =>
-  isString(value) && /^\d{4}-\d\d-\d\d$/.test(value) && dayjs(value).format('YYYY-MM-DD') === value;
+  isString(value) &&
+  /^(?!00)\d{4}-\d\d-\d\d$/.test(value) &&
+  new Date(value).getUTCDate() === Number(value.slice(8));
 
 export const calendarDate = () => field('Enter a real date as YYYY-MM-DD', isCalendarDate);
 

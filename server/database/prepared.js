@@ -44,5 +44,20 @@ export const preparedUpdate = (table, names) =>
     db.updateTable(table).set(columnsOf(given, names)).where('id', '=', given.id),
   );
 
+/**
+ * Like `preparedUpdate`, but called as `(db, before, after)` and sets only the columns that differ:
+ * SQLite rewrites each index whose column is named.
+ */
+export function preparedPatch(table, names) {
+  const updates = new Map();
+  return async (db, before, after) => {
+    const changed = names.filter((name) => (after[name] ?? null) !== before[name]);
+    if (changed.length === 0) return;
+    const key = changed.join();
+    if (!updates.has(key)) updates.set(key, preparedUpdate(table, changed));
+    await updates.get(key)(db, after);
+  };
+}
+
 export const preparedFind = (table) =>
   preparedRow((db, given) => db.selectFrom(table).selectAll().where('id', '=', given.id));

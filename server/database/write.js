@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
+import { isPostgres } from './open.js';
 import { prepared, preparedRow } from './prepared.js';
 
 const MOST_WRITES_PER_COMMIT = 64;
@@ -8,17 +9,17 @@ const [SAVEPOINT, RELEASE, ROLL_BACK] = ['savepoint', 'release savepoint', 'roll
   (command) => CompiledQuery.raw(`${command} one_write`),
 );
 
-const lock = prepared((db) => db.updateTable('counters').set((eb) => ({ seq: eb.ref('seq') })));
+const lockCounter = preparedRow((db) => {
+  const counter = db.selectFrom('counters').select('seq');
+  // SQLite's transaction begins with the write lock.
+  return isPostgres(db) ? counter.forUpdate() : counter;
+});
+const storeCounter = prepared((db, { seq }) => db.updateTable('counters').set({ seq }));
 
-const advance = preparedRow((db, { count }) =>
-  db
-    .updateTable('counters')
-    .set((eb) => ({ seq: eb('seq', '+', count) }))
-    .returning('seq'),
-);
+const counters = new WeakMap();
 
 /** Takes the next `count` numbers of the sequence that pulls follow, and gives the last. */
-export const nextSeq = async (tx, count = 1) => (await advance(tx, { count })).seq;
+export const nextSeq = (tx, count = 1) => (counters.get(tx).seq += count);
 
 /** Runs `work` inside a write so that, if it throws, only its own changes are undone. */
 export async function attempt(tx, work) {
@@ -35,12 +36,21 @@ export async function attempt(tx, work) {
   return outcome;
 }
 
+async function runAll(tx, writes) {
+  // A lone write that fails is undone with its transaction.
+  if (writes.length === 1) return [{ value: await writes[0].work(tx) }];
+  const outcomes = [];
+  for (const { work } of writes) outcomes.push(await attempt(tx, work));
+  return outcomes;
+}
+
 async function commitTogether(db, writes) {
   try {
     const outcomes = await db.transaction().execute(async (tx) => {
-      await lock(tx);
-      const results = [];
-      for (const { work } of writes) results.push(await attempt(tx, work));
+      const counter = await lockCounter(tx);
+      counters.set(tx, counter);
+      const results = await runAll(tx, writes);
+      await storeCounter(tx, counter);
       return results;
     });
     for (const [index, { value, error }] of outcomes.entries()) {

@@ -1,13 +1,15 @@
-import { createHash } from 'node:crypto';
+import { createHash, subtle } from 'node:crypto';
 import { preparedInsert } from '../database/prepared.js';
 
-export const sha256Of = (data) => createHash('sha256').update(data).digest('hex');
+/** Hashes off the event loop. */
+export const sha256Of = async (data) =>
+  Buffer.from(await subtle.digest('SHA-256', data)).toString('hex');
 
 /** Stores a Buffer or a stream durably, and gives the `{ key, sha256, bytes }` to record. */
 export async function storeFile(files, key, data) {
   if (data instanceof Uint8Array) {
     await files.put(key, data);
-    return { key, sha256: sha256Of(data), bytes: data.length };
+    return { key, sha256: await sha256Of(data), bytes: data.length };
   }
   const hash = createHash('sha256');
   let bytes = 0;

@@ -1,7 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '#rules/limits';
 import { readUpload } from '../http/bodies.js';
 import { fileKind } from '../pictures/fileKind.js';
@@ -12,17 +14,27 @@ export async function* contentOf(path) {
   yield* createReadStream(path);
 }
 
-/** Receives a plan or a document into a temporary file, which lasts as long as `work` does. */
-export async function withUpload(request, { schema, what }, work) {
-  const folder = await mkdtemp(join(tmpdir(), 'bmf-upload-'));
+/** Receives an upload into a temporary file, which lasts as long as `work` does. */
+export async function withUploadOnDisk(request, form, work) {
+  const path = join(tmpdir(), `bmf-upload-${randomUUID()}`);
+  async function save(stream) {
+    const saved = createWriteStream(path, { flags: 'wx', mode: 0o600 });
+    await pipeline(stream, saved);
+    return saved.bytesWritten;
+  }
   try {
-    const path = join(folder, 'file');
-    const maxBytes = LIMITS.planOrDocumentBytes;
-    const { fields } = await readUpload(request, { schema, maxBytes, what, saveTo: path });
+    return await work({ ...(await readUpload(request, form, save)), path });
+  } finally {
+    await rm(path, { force: true });
+  }
+}
+
+/** Receives a plan or a document, and tells `work` its `fields`, `path` and `kind`. */
+export function withUpload(request, { schema, what }, work) {
+  const form = { schema, what, maxBytes: LIMITS.planOrDocumentBytes };
+  return withUploadOnDisk(request, form, async ({ fields, path }) => {
     const kind = await fileKind(path);
     if (!kind) throw refusal('not_pdf_or_picture');
-    return await work({ fields, path, kind });
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+    return work({ fields, path, kind });
+  });
 }

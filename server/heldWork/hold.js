@@ -29,7 +29,7 @@ export async function holdChange(tx, { project, change, author, reason }) {
   }
   await insertHeld(tx, {
     id: randomUUID(),
-    seq: await nextSeq(tx),
+    seq: nextSeq(tx),
     projectId: project.id,
     entryId: change.entryId,
     senderId: author.id,

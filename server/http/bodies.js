@@ -1,6 +1,4 @@
-import { createWriteStream } from 'node:fs';
 import { finished } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { LIMITS, MEGABYTE } from '#rules/limits';
 import { valid } from './input.js';
 import { Problem, invalid, tooLarge } from './problems.js';
@@ -9,8 +7,10 @@ import { Problem, invalid, tooLarge } from './problems.js';
 const FORM_BYTES = MEGABYTE;
 const FORM_LIMITS = { files: 1, fields: 30, fieldSize: 16 * 1024 };
 
-const declaresMoreThan = (request, fileBytes) =>
-  Number(request.headers['content-length']) > fileBytes + FORM_BYTES;
+/** NaN for a body of unknown length. */
+export const declaredBytes = (request) => Number(request.headers['content-length']);
+
+const declaresMoreThan = (request, fileBytes) => declaredBytes(request) > fileBytes + FORM_BYTES;
 
 const unreadable = (message) => new Problem('unreadable_request', { message });
 
@@ -48,17 +48,7 @@ export function discardBody(request) {
   });
 }
 
-async function readFile(part, saveTo) {
-  if (!saveTo) {
-    const bytes = await part.toBuffer();
-    return { bytes, size: bytes.length };
-  }
-  const saved = createWriteStream(saveTo, { mode: 0o600 });
-  await pipeline(part.file, saved);
-  return { size: saved.bytesWritten };
-}
-
-async function readParts(request, { maxBytes, what, saveTo }) {
+async function readParts(request, { maxBytes, what, receive }) {
   const fields = {};
   let file;
   try {
@@ -69,7 +59,7 @@ async function readParts(request, { maxBytes, what, saveTo }) {
       }
       // The parser would read an oversized file to its end before saying so.
       part.file.on('limit', () => part.file.destroy(tooLarge(what, maxBytes)));
-      file = { name: part.fieldname, filename: part.filename, ...(await readFile(part, saveTo)) };
+      file = { name: part.fieldname, size: await receive(part.file) };
     }
   } catch (error) {
     // A failed write is the server's fault, and a full disk must be named as one.
@@ -81,15 +71,15 @@ async function readParts(request, { maxBytes, what, saveTo }) {
 }
 
 /**
- * Reads a multipart body: its `fields`, checked by `schema`, and the `bytes` of its file, unless
- * that goes to the path `saveTo`. `what` names the file in the answer to one over `maxBytes`, as in "A photo".
+ * Reads a multipart body: its `fields`, checked by `schema`, and its file, whose stream `receive`
+ * takes, giving its `size`. `what` names the file in the answer to one over `maxBytes`: "A photo".
  */
-export async function readUpload(request, { schema, maxBytes, what, saveTo }) {
+export async function readUpload(request, { schema, maxBytes, what }, receive) {
   if (!request.isMultipart()) throw invalid({ file: 'Send the file as multipart/form-data' });
   if (declaresMoreThan(request, maxBytes)) throw tooLarge(what, maxBytes);
-  const { fields, file } = await readParts(request, { maxBytes, what, saveTo });
+  const { fields, file } = await readParts(request, { maxBytes, what, receive });
   const checked = schema ? valid(schema, fields) : {};
   if (file?.name !== 'file') throw invalid({ file: 'Choose a file' });
   if (file.size === 0) throw invalid({ file: 'The file is empty' });
-  return { fields: checked, bytes: file.bytes, filename: file.filename };
+  return { fields: checked, size: file.size };
 }

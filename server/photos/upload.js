@@ -7,7 +7,7 @@ import { PHOTO_SOURCES, SLOTS } from '#rules/vocabulary';
 import { write } from '../database/write.js';
 import { submitChange } from '../entries/submitChange.js';
 import { sha256Of } from '../files/originals.js';
-import { readUpload } from '../http/bodies.js';
+import { withUploadedBytes } from '../files/withUploadedBytes.js';
 import { Problem, invalid } from '../http/problems.js';
 import { toPhotoForm } from '../pictures/photoForm.js';
 import { changeId, signedCopy, stamped } from '../sync/changes.js';
@@ -37,16 +37,15 @@ function captureOf(fields, picture) {
   return { capturedAt, capturedOffset: fields.capturedOffset ?? ownOffset ?? null };
 }
 
-async function readPhoto(request) {
-  const { fields, bytes } = await readUpload(request, UPLOAD);
-  const receivedSha256 = sha256Of(bytes);
+async function readPhoto({ fields, bytes }) {
+  const receivedSha256 = await sha256Of(bytes);
   if (fields.sha256 && fields.sha256 !== receivedSha256) {
     throw invalid({ sha256: 'The photo does not match its SHA-256, so it was damaged on the way' });
   }
   const picture = await toPhotoForm(bytes);
   const photo = {
     id: fields.photoId ?? randomUUID(),
-    sha256: picture.bytes === bytes ? receivedSha256 : sha256Of(picture.bytes),
+    sha256: picture.bytes === bytes ? receivedSha256 : await sha256Of(picture.bytes),
     widthPx: picture.widthPx,
     heightPx: picture.heightPx,
     ...captureOf(fields, picture),
@@ -55,9 +54,17 @@ async function readPhoto(request) {
   return { fields, photo, bytes: picture.bytes, receivedSha256 };
 }
 
-/** Stores the file, then commits its record. The file goes again if no record came to need it. */
-async function storeThenSubmit({ db, files }, key, bytes, submit) {
-  await files.put(key, bytes);
+async function storePhoto(app, received) {
+  const { fields, photo, bytes, receivedSha256 } = await readPhoto(received);
+  // Each upload has a file of its own, so a repeat can never overwrite the first.
+  const key = `photos/${app.now().slice(0, 10)}/${randomUUID()}.jpg`;
+  await app.files.put(key, bytes);
+  const file = { key, sha256: photo.sha256, bytes: bytes.length };
+  return { fields, photo, upload: { file, receivedSha256 } };
+}
+
+/** Commits the record of a stored file. The file goes again if no record came to need it. */
+async function submitStored({ db, files }, { key }, submit) {
   let outcome;
   try {
     outcome = await write(db, submit);
@@ -75,12 +82,11 @@ export async function takePhoto(request, reply) {
   const { id: entryId, slot } = request.params;
   if (!isUuid(entryId) || !SLOTS.includes(slot)) throw new Problem('not_found');
   const sender = await senderOf(request);
-  const { fields, photo, bytes, receivedSha256 } = await readPhoto(request);
+  const { fields, photo, upload } = await withUploadedBytes(request, UPLOAD, (received) =>
+    storePhoto(app, received),
+  );
 
-  // Each upload has a file of its own, so a repeat can never overwrite the first.
-  const key = `photos/${app.now().slice(0, 10)}/${randomUUID()}.jpg`;
-  const upload = { file: { key, sha256: photo.sha256, bytes: bytes.length }, receivedSha256 };
-  const { held, repeat, tombstone, record } = await storeThenSubmit(app, key, bytes, (tx) => {
+  const { held, repeat, tombstone, record } = await submitStored(app, upload.file, (tx) => {
     const { updatedAt, receivedAt } = stamped(fields.updatedAt, app.now());
     const provenance = { addedBy: sender.author.id, addedByName: sender.author.name, receivedAt };
     return submitChange(tx, sender, {
@@ -94,7 +100,7 @@ export async function takePhoto(request, reply) {
   const echo = {
     photoId: photo.id,
     // A repeat with other bytes must not hear that those were kept.
-    sha256: repeat?.receivedSha256 ?? receivedSha256,
+    sha256: repeat?.receivedSha256 ?? upload.receivedSha256,
     changeId: fields.changeId,
   };
   if (held) return reply.code(202).send({ held, id: entryId, ...echo });

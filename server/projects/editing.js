@@ -38,7 +38,7 @@ export async function createProject(tx, { technicianId, ...details }, { planner,
   const draft = { ...details, id: randomUUID(), status: 'draft', createdAt: now, updatedAt: now };
   await tx
     .insertInto('projects')
-    .values({ ...draft, seq: await nextSeq(tx) })
+    .values({ ...draft, seq: nextSeq(tx) })
     .execute();
   if (technicianId) await assign(tx, draft, technicianId, { planner, now });
   return draft.id;

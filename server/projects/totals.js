@@ -1,9 +1,9 @@
 import { statusAfter } from '#rules/projectStatus';
-import { preparedUpdate } from '../database/prepared.js';
+import { preparedPatch } from '../database/prepared.js';
 import { nextSeq } from '../database/write.js';
 import { liveRecord } from '../entries/store.js';
 
-const updateTotals = preparedUpdate('projects', [
+const updateTotals = preparedPatch('projects', [
   ...['entryCount', 'finishedCount', 'latestEntryId', 'activityAt', 'status', 'seq', 'updatedAt'],
 ]);
 
@@ -36,9 +36,9 @@ export async function countEntryChange(tx, project, before, after, now) {
     ...project,
     ...totals,
     ...(await latestActivity(tx, project, after, now)),
-    ...(tabletsMustKnow && { seq: await nextSeq(tx) }),
+    ...(tabletsMustKnow && { seq: nextSeq(tx) }),
     ...(totals.status !== project.status && { updatedAt: now }),
   };
-  await updateTotals(tx, counted);
+  await updateTotals(tx, project, counted);
   return counted;
 }

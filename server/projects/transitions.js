@@ -7,7 +7,7 @@ import { readProject } from './queries.js';
 
 /** Changes a project's row and brings it into the next pull. */
 export async function updateProject(tx, project, fields, now) {
-  const changes = { ...fields, updatedAt: now, seq: await nextSeq(tx) };
+  const changes = { ...fields, updatedAt: now, seq: nextSeq(tx) };
   await tx.updateTable('projects').set(changes).where('id', '=', project.id).execute();
   return { ...project, ...changes };
 }

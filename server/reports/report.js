@@ -7,12 +7,6 @@ import { closeUpsOf, planAsJpeg, printedPhoto } from './pictures.js';
 import { drawPlanSheets } from './planSheets.js';
 
 const CLOSE_UPS_AT_ONCE = 500;
-// Measured with real sheets and photos.
-const TYPICAL_BYTES = { plans: 800_000, entry: 150_000 };
-
-/** A guess at the report's size, for a progress bar. */
-export const expectedBytes = ({ entryCount }) =>
-  TYPICAL_BYTES.plans + entryCount * TYPICAL_BYTES.entry;
 
 async function printedPhotos(app, { beforePhoto, afterPhoto }) {
   const [before, after] = await Promise.all(

@@ -8,7 +8,17 @@ import { asDownload, safeFileName } from '../http/downloads.js';
 import { Problem, tooLarge } from '../http/problems.js';
 import { csvLines } from './csv.js';
 import { openLogbook } from './logbook.js';
-import { expectedBytes, reportChunks } from './report.js';
+
+// Measured with real sheets and photos.
+const TYPICAL_BYTES = { plans: 800_000, entry: 150_000 };
+
+/** A guess at the report's size, for a progress bar. */
+const expectedBytes = ({ entryCount }) => TYPICAL_BYTES.plans + entryCount * TYPICAL_BYTES.entry;
+
+// Loaded on demand: the PDF libraries are a third of the heap, which every collection walks.
+async function* reportChunks(app, logbook) {
+  yield* (await import('./report.js')).reportChunks(app, logbook);
+}
 
 // A document's title holds 200 characters, and the date and filters need some of them.
 const TITLE_SHARE = 120;

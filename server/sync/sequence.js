@@ -7,7 +7,7 @@ const SKIPPED_LABEL_CODES = [20_000, 700_000];
 
 /** Brings a building's projects into the next pull. Call it when the building or a plan changes. */
 export async function touchBuilding(tx, buildingId) {
-  const seq = await nextSeq(tx);
+  const seq = nextSeq(tx);
   await tx.updateTable('projects').set({ seq }).where('buildingId', '=', buildingId).execute();
 }
 
@@ -16,7 +16,7 @@ export async function resendEntries(tx, { id, technicianId }) {
   const entries = tx.selectFrom('entries').where('projectId', '=', id);
   const { count } = await entries.select(tx.fn.countAll().as('count')).executeTakeFirstOrThrow();
   if (count === 0) return;
-  const base = (await nextSeq(tx, count)) - count;
+  const base = nextSeq(tx, count) - count;
   const ranked = entries.select((eb) => [
     'id',
     eb.fn

@@ -4,9 +4,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { backUp } from '../../backup/backUp.js';
 import { TABLES } from '../../database/open.js';
-import { sha256Of } from '../../files/originals.js';
 import { readSettings } from '../../settings.js';
 import { backupPaths, usingDatabase, usingStore } from '../../store.js';
+import { sha256Of } from '../support/index.js';
 import { apiClient, runBmf, workshop } from './support.js';
 
 const rowsOf = (db, table) => db.selectFrom(table).selectAll().execute();

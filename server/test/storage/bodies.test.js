@@ -5,20 +5,22 @@ import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { LIMITS, MEGABYTE } from '#rules/limits';
-import { answered, jpeg, multipartBody, ok, sharedFirm } from '../support/index.js';
+import { BUFFER_COUNT } from '../../files/withUploadedBytes.js';
+import { answered, jpeg, multipartBody, ok, sha256Of, sharedFirm } from '../support/index.js';
 
 const firm = await sharedFirm({ fastifyOptions: { forceCloseConnections: true } });
 const { planner, technician } = firm;
 const origin = await firm.app.listen({ host: '127.0.0.1', port: 0 });
-const entry = await firm.addEntry(await firm.newSite());
+const site = await firm.newSite();
+const entry = await firm.addEntry(site);
 const photoPath = `/api/entries/${entry.id}/photos/before`;
 
 const formOf = (bytes) => multipartBody({ capturedAt: firm.stamp() }, bytes);
 
 /** Begins an upload over a real connection, and leaves it to the test to finish. */
-function beginUpload(headers, token = technician.login.accessToken) {
+function beginUpload(headers, { token = technician.login.accessToken, path = photoPath } = {}) {
   const authorization = `Bearer ${token}`;
-  const sending = request(origin + photoPath, {
+  const sending = request(origin + path, {
     method: 'POST',
     headers: { ...headers, authorization },
   });
@@ -31,7 +33,7 @@ function beginUpload(headers, token = technician.login.accessToken) {
 
 test("an upload's body is read before it is answered 401", async () => {
   const { headers, payload } = formOf(Buffer.alloc(2 * MEGABYTE));
-  const { sending, answer } = beginUpload(headers, 'expired');
+  const { sending, answer } = beginUpload(headers, { token: 'expired' });
   sending.write(payload.subarray(0, MEGABYTE));
   assert.equal(await Promise.race([answer, pause(200, 'unanswered')]), 'unanswered');
 
@@ -97,4 +99,28 @@ test('a long reply is compressed, except for a caller on the same machine', asyn
   };
   assert.equal(await encodingFor('192.0.2.1'), 'gzip');
   assert.equal(await encodingFor('127.0.0.1'), undefined);
+});
+
+test('stalled uploads hold up no other, and each keeps its own bytes', async () => {
+  const path = `/api/entries/${(await firm.addEntry(site)).id}/photos/before`;
+  async function beginStalled() {
+    const bytes = await jpeg();
+    const { headers, payload } = formOf(bytes);
+    const { sending, answer } = beginUpload(
+      { ...headers, 'content-length': payload.length },
+      { path },
+    );
+    sending.write(payload.subarray(0, -60));
+    return async function finish() {
+      sending.end(payload.subarray(-60));
+      const { url, sha256 } = await ok(answer);
+      assert.equal(sha256, sha256Of(bytes));
+      assert.deepEqual((await technician.get(url)).bytes, bytes);
+    };
+  }
+  const stalled = await Promise.all(Array.from({ length: BUFFER_COUNT * 2 }, beginStalled));
+  await pause(100);
+
+  await stalled.pop()();
+  await Promise.all(stalled.map((finish) => finish()));
 });

@@ -5,7 +5,6 @@ import { setTimeout as pause } from 'node:timers/promises';
 import sharp from 'sharp';
 import { SLOTS } from '#rules/vocabulary';
 import { removeFolder, scratchFolder, startServer } from '../../../e2e/support/server.js';
-import { sha256Of } from '../../files/originals.js';
 import {
   SETUP_TOKEN,
   callerFor,
@@ -15,6 +14,7 @@ import {
   ok,
   pullAll,
   staffFirm,
+  sha256Of,
 } from '../support/index.js';
 
 const KILLS = 50;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 
 let made = 0;
@@ -15,3 +16,5 @@ export function jpeg() {
 }
 
 export const planPicture = () => plain(400, 300, 'white').png().toBuffer();
+
+export const sha256Of = (data) => createHash('sha256').update(data).digest('hex');

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { sha256Of } from '../../files/originals.js';
-import { answered, idsOf, jpeg, ok, sharedFirm } from '../support/index.js';
+import { answered, idsOf, jpeg, ok, sharedFirm, sha256Of } from '../support/index.js';
 
 const firm = await sharedFirm();
 const { planner, technician, otherTechnician, assign, edit, heldOn, sendPhoto, storedEntry } = firm;

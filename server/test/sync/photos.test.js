@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { sha256Of } from '../../files/originals.js';
-import { answered, jpeg, ok, sharedFirm } from '../support/index.js';
+import { answered, jpeg, ok, sharedFirm, sha256Of } from '../support/index.js';
 
 const firm = await sharedFirm();
 const { technician, client, stamp, sendPhoto, storedEntry, historyOf, files } = firm;
