@@ -26,3 +26,9 @@ export function canDeleteEntry({ role, status, acknowledged }) {
 
 export const afterPredatesBefore = ({ beforePhoto, afterPhoto }) =>
   Boolean(beforePhoto && afterPhoto) && afterPhoto.capturedAt < beforePhoto.capturedAt;
+
+/** What a photo sets on its entry by taking a slot. A new After answers a planner's comment. */
+export const withPhotoIn = (slot, photo) => ({
+  [`${slot}Photo`]: photo,
+  ...(slot === 'after' && { sentBack: null }),
+});

@@ -2,7 +2,7 @@ import { DETAIL_FIELDS, PIN_FIELDS } from './entrySchemas.js';
 import { SLOTS } from './vocabulary.js';
 
 const ENTRY_FACTS = [
-  ...['id', 'projectId', 'label', 'createdBy', 'createdByName', 'createdAt', 'updatedAt'],
+  ...['id', 'projectId', 'label', 'createdBy', 'createdByName', 'createdAt', 'editedAt'],
   ...PIN_FIELDS,
   ...DETAIL_FIELDS,
   ...SLOTS.map((slot) => `${slot}Photo`),

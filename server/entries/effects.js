@@ -59,7 +59,13 @@ async function edit(tx, { entry: { record, stamps }, project, change }) {
   const event = { kind: 'edited', fields: differences(record, fields) };
   if (!isEmpty(lost)) event.lost = lost;
   const changesNothing = isEmpty(event.fields) && isEmpty(lost);
-  return { fields, stamps: merged.stamps, event: changesNothing ? null : event };
+  const wonAt = Object.keys(merged.won).map((name) => [name, change.updatedAt]);
+  return {
+    // A tablet that sends these values back after a restore must not outrank later ones.
+    fields: { ...fields, editedAt: { ...record.editedAt, ...Object.fromEntries(wonAt) } },
+    stamps: merged.stamps,
+    event: changesNothing ? null : event,
+  };
 }
 
 export const writeFields = (tx, given) => (given.entry.record ? edit : create)(tx, given);

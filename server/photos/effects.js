@@ -1,4 +1,4 @@
-import { canAttachPhoto } from '#rules/entryStatus';
+import { canAttachPhoto, withPhotoIn } from '#rules/entryStatus';
 import { supersedes } from '#rules/merge';
 import { prepared, preparedFind, preparedInsert, preparedUpdate } from '../database/prepared.js';
 import { recordFile } from '../files/originals.js';
@@ -47,7 +47,7 @@ export async function attachPhoto(tx, { entry: { record, stamps }, change }) {
     return { event: { ...event, superseded: true } };
   }
   return {
-    fields: { [`${slot}Photo`]: photo, ...(slot === 'after' && { sentBack: null }) },
+    fields: withPhotoIn(slot, photo),
     stamps: { [slot]: photo.attachedAt },
     event,
   };

@@ -2,20 +2,18 @@ import { object } from 'yup';
 import { between, wholeNumber } from '#rules/fields';
 import { ROLES } from '#rules/vocabulary';
 import { today } from '../buildings/queries.js';
-import { prepared, preparedRow } from '../database/prepared.js';
+import { prepared } from '../database/prepared.js';
 import { presentEntry } from '../entries/logbook.js';
 import { valid } from '../http/input.js';
-import { Problem } from '../http/problems.js';
 import { visible } from '../http/scope.js';
 import { presentProject, selectProjects, withFloorPlans } from '../projects/queries.js';
+import { readCounters, readCursor } from './cursor.js';
 
 const PAGE = { usualEntries: 2000, mostEntries: 10_000, mostCharacters: 16_000_000 };
 
 const pageSchema = object({
   limit: wholeNumber(`Use a limit from 1 to ${PAGE.mostEntries}`, between(1, PAGE.mostEntries)),
 });
-
-const readCounters = preparedRow((db) => db.selectFrom('counters').select(['epoch', 'seq']));
 
 /** A prepared query over what a caller may see of `table`. Each role has its own. */
 function preparedVisible(table, build) {
@@ -38,14 +36,6 @@ const entriesBetween = preparedVisible('entries', (query, { since, until, limit 
     .orderBy('seq')
     .limit(limit),
 );
-
-function readCursor(cursor, counters) {
-  if (cursor === '') return 0;
-  const [, epoch, seq] = /^(\w+)\.(\d{1,15})$/.exec(cursor) ?? [];
-  // A cursor from the future means that someone has put an older database file back.
-  if (epoch !== counters.epoch || Number(seq) > counters.seq) throw new Problem('cursor_reset');
-  return Number(seq);
-}
 
 /** The next entries to pull, and the sequence number that they reach. */
 async function readEntries(db, caller, { since, until, limit }) {

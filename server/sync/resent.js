@@ -25,23 +25,24 @@ const UNKNOWN_AUTHOR = { id: null, name: null };
 
 /** By kind, a change as the copy has it and who made it, or nothing if the copy does not show it. */
 const AS_SIGNED = {
-  entry(copy, { fields }) {
-    if (Object.entries(fields).some(([name, value]) => value !== copy[name])) return null;
-    const { label, createdAt, updatedAt } = copy;
-    return {
-      label,
-      createdAt,
-      updatedAt,
-      creator: { id: copy.createdBy, name: copy.createdByName },
-    };
+  entry(copy, { fields, createdAt: isCreate, updatedAt }) {
+    const isSigned = (name) =>
+      fields[name] === copy[name] && (isCreate || copy.editedAt?.[name] === updatedAt);
+    if (!Object.keys(fields).every(isSigned)) return null;
+    const { label, createdAt, createdBy, createdByName } = copy;
+    const creator = { id: createdBy, name: createdByName };
+    return { label, createdAt, creator, updatedAt: isCreate ? createdAt : updatedAt };
   },
   photo(copy, { slot, photo }) {
     const signed = copy[`${slot}Photo`];
     if (signed?.id !== photo.id || signed.sha256 !== photo.sha256) return null;
     return { photo: { ...photo, ...signed }, updatedAt: signed.attachedAt };
   },
-  marks: (copy, { photoId }) =>
-    [copy.beforePhoto?.id, copy.afterPhoto?.id].includes(photoId) && { updatedAt: copy.updatedAt },
+  // The photo's own stamp, so that any marks that come from their author outrank these.
+  marks(copy, { photoId }) {
+    const signed = [copy.beforePhoto, copy.afterPhoto].find((photo) => photo?.id === photoId);
+    return signed && { updatedAt: signed.attachedAt };
+  },
 };
 
 /** Checks a change against the `copy` that it carries, and marks it as `resent`. */

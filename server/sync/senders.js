@@ -3,7 +3,9 @@ import { uuid } from '#rules/fields';
 import { preparedFind, preparedInsert, preparedRow } from '../database/prepared.js';
 import { valid } from '../http/input.js';
 import { Problem } from '../http/problems.js';
+import { readCounters, readCursor } from './cursor.js';
 
+const CURSOR_HEADER = 'x-bmf-cursor';
 const AUTHOR_HEADER = 'x-bmf-author';
 const authorSchema = object({ [AUTHOR_HEADER]: uuid() });
 
@@ -20,7 +22,9 @@ const findAssignment = preparedRow((db, { projectId, technicianId }) =>
 
 /** Whose work a request carries: the caller's own, or a technician's that a planner hands in. */
 export async function senderOf(request) {
-  const { caller, headers } = request;
+  const { caller, headers, server } = request;
+  // A tablet must learn of a restore before it writes: the answer would hide what was lost.
+  if (headers[CURSOR_HEADER]) readCursor(headers[CURSOR_HEADER], await readCounters(server.db));
   const authorId = AUTHOR_HEADER in headers && valid(authorSchema, headers)[AUTHOR_HEADER];
   if (!authorId) return { caller, author: caller, isHandIn: false };
   if (caller.role !== 'planner') throw new Problem('forbidden');

@@ -128,6 +128,15 @@ test('an After that is removed while its upload is in flight does not return', a
   assertHas(await shown(entry), { ...removed, syncState: 'synced' });
 });
 
+test('an After that is retaken offline clears the planner’s comment at once', async () => {
+  const { id } = await site.saveFinished();
+  await site.office('post', `/entries/${id}/send-back`, { comment: 'Blurred' });
+  await site.sync();
+  await site.loseSignal();
+  assert.equal((await site.save({ id, slots: ['before'] })).sentBack.comment, 'Blurred');
+  assertHas(await site.save({ id, slots: ['after'] }), { status: 'finished', sentBack: null });
+});
+
 test('a missing queued file shows as a failure, never as synced, until it is retaken', async () => {
   const restoreSignal = await site.loseSignal();
   const entry = await site.saveFinished();

@@ -16,7 +16,13 @@ export function startEngine(tablet, restart) {
   const { store } = tablet;
   const run = createRun(tablet);
   const link = createLink(tablet, { run, onReconnect: () => run.task(catchUp) });
-  const sender = createSender(tablet, { run, link, onSent, isPaused: () => store.state.restoring });
+  const sender = createSender(tablet, {
+    run,
+    link,
+    onSent,
+    getHeaders: () => ({ 'x-bmf-cursor': store.state.cursor }),
+    isPaused: () => store.state.restoring,
+  });
   const downloader = createDownloader(tablet, { run, link });
   const housekeeping = createHousekeeping(tablet);
   const pull = createPuller(tablet, { run });

@@ -20,7 +20,7 @@ export async function handIn(tablet, onProgress) {
   const sender = createSender(tablet, {
     run,
     link,
-    headers: { 'x-bmf-author': user.id },
+    getHeaders: () => ({ 'x-bmf-author': user.id }),
     onSent: () => onProgress?.(progress()),
   });
 

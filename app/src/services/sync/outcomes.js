@@ -7,7 +7,7 @@ import { forgetSentWork, recordSentWork } from './sentWork.js';
 
 const REFUSALS = [400, 403, 404, 409, 413, 415, 422];
 const FAULTS_OF_THE_ITEM = [413, 415, 422];
-const SIGNED_OUT_WAIT_MS = 15_000;
+const POSTPONED_MS = 15_000;
 
 export const acknowledged = (item, body) => ({ item, type: 'acknowledged', body });
 
@@ -18,7 +18,8 @@ export const refused = (item, reason, details) => ({ item, type: 'refused', reas
 /** What the API's error answer means for an item. */
 export function outcomeOfError(item, status, body) {
   const reason = body?.message ?? `The server answered ${status}`;
-  if (status === 401) return { item, type: 'signedOut' };
+  // Neither is the item's fault: it waits for a sign-in, or for the pull that follows a restore.
+  if (status === 401 || body?.code === 'cursor_reset') return { item, type: 'postponed' };
   if (!REFUSALS.includes(status)) return attemptFailed(item, reason);
   return refused(item, reason, { status, body, ownFault: FAULTS_OF_THE_ITEM.includes(status) });
 }
@@ -47,7 +48,6 @@ async function acceptDelete(tx, { item, body }) {
   // Since this delete, a planner may have brought the entry back.
   if (!body.deleted || body.version < row.version) return;
   tx.putRow(asDeleted(row, body.version));
-  await forgetSentWork(tx, [item.entryId]);
 }
 
 async function storeAcknowledged(tx, outcomes, { now, at }) {
@@ -68,6 +68,8 @@ async function storeAcknowledged(tx, outcomes, { now, at }) {
       updatedAt: clampStamp(item.updatedAt, copyIn({ item, body })?.updatedAt ?? at),
     })),
   );
+  const deletedIds = items.map((item) => item.entryId).filter((id) => tx.row(id)?.deleted);
+  if (deletedIds.length > 0) await forgetSentWork(tx, deletedIds);
   const photoIds = items.filter((item) => item.kind === 'photo').map((item) => item.id);
   await keepSyncedPhotos(tx.query, photoIds, now);
 
@@ -102,7 +104,7 @@ async function storeUndone(tx, { item, reason: message, body }, at) {
 }
 
 function afterFailure(item, { type, reason, body, ownFault }, now) {
-  if (type === 'signedOut') return { nextTryAt: now + SIGNED_OUT_WAIT_MS };
+  if (type === 'postponed') return { nextTryAt: now + POSTPONED_MS };
   const attempts = item.attempts + 1;
   return type === 'refused'
     ? { attempts, reason, nextTryAt: null, refused: { ownFault, fields: body?.fields } }

@@ -1,5 +1,5 @@
 import { DETAIL_FIELDS } from '@bmf/rules/entrySchemas';
-import { slotFields } from '@bmf/rules/entryStatus';
+import { slotFields, withPhotoIn } from '@bmf/rules/entryStatus';
 import { isCreate, isFailed, syncState } from './queueItems.js';
 
 const NO_DETAILS = Object.fromEntries(DETAIL_FIELDS.map((name) => [name, null]));
@@ -28,16 +28,15 @@ const CHANGES = {
     label: entry.label ?? fields.label,
     createdAt: entry.createdAt ?? fields.createdAt,
   }),
-  photo: (entry, { slot, photo, updatedAt }, user) => ({
-    [`${slot}Photo`]: {
+  photo: (entry, { slot, photo, updatedAt }, user) =>
+    withPhotoIn(slot, {
       addedBy: user.id,
       addedByName: user.name,
       ...photo,
       attachedAt: updatedAt,
       receivedAt: null,
       marks: [],
-    },
-  }),
+    }),
   marks: (entry, item) => ({
     beforePhoto: withMarks(entry.beforePhoto, item),
     afterPhoto: withMarks(entry.afterPhoto, item),

@@ -82,6 +82,7 @@ export async function storeEntries(tx, { entries, deletedEntryIds }, labelCode) 
   }
   const deletedIds = deletedEntryIds.filter((id) => tx.row(id));
   for (const id of deletedIds) tx.putRow(asDeleted(tx.row(id), 0));
-  if (deletedIds.length > 0) await forgetSentWork(tx, deletedIds);
+  // After a restore, an entry may have been deleted without the work that the server had lost.
+  if (deletedIds.length > 0 && !tx.state.restoring) await forgetSentWork(tx, deletedIds);
   passUsedLabels(tx, entries, labelCode);
 }

@@ -1,12 +1,8 @@
-import { DETAIL_FIELDS, PIN_FIELDS } from '@bmf/rules/entrySchemas';
 import { photoPath } from '@bmf/rules/entryStatus';
-import { touchedFields } from '@bmf/rules/merge';
 import { statusAfter } from '@bmf/rules/projectStatus';
-import { signedCopy } from '@bmf/rules/signedCopy';
-import { SLOTS } from '@bmf/rules/vocabulary';
+import { inheritedWork } from './inheritedWork.js';
 import { Queue } from './queue.js';
 import { makeDue } from './queueActions.js';
-import { isCreate } from './queueItems.js';
 
 /** The server has gone back to a backup: remember what it had said, and pull from the start. */
 export async function beginRestore(tx) {
@@ -22,7 +18,8 @@ async function changedCopies(tx) {
   const rows = await tx.query(
     `select old.server from copies_before_restore as old join entries using (id)
      where not deleted and (version <> old.server ->> 'version'
-       or entries.server ->> 'updatedAt' <> old.server ->> 'updatedAt')`,
+       or entries.server ->> 'updatedAt' <> old.server ->> 'updatedAt'
+       or entries.server ->> 'signature' <> old.server ->> 'signature')`,
   );
   return rows.map((row) => JSON.parse(row.server));
 }
@@ -34,7 +31,7 @@ async function sentWorkInDoubt(tx, entryIds) {
      from sent_work join projects on projects.id = project_id
      where entry_id is null or item ->> 'held' or item ->> 'kind' = 'delete'
        or entry_id in (select value from json_each($entryIds))
-       or entry_id not in (select id from copies_before_restore)
+       or entry_id not in (select id from copies_before_restore join entries using (id) where not deleted)
      order by seq`,
     { entryIds: JSON.stringify(entryIds) },
   );
@@ -42,49 +39,6 @@ async function sentWorkInDoubt(tx, entryIds) {
     .map(({ item, status }) => ({ item: JSON.parse(item), status }))
     .filter(({ item, status }) => item.entryId || statusAfter(status, item.kind) !== status)
     .map(({ item }) => item);
-}
-
-/** Other people's work that this tablet saw, in case no tablet of theirs holds it any more. */
-function inheritedWork(old, fresh, ownItems, newId) {
-  const about = {
-    entryId: old.id,
-    projectId: old.projectId,
-    label: old.label,
-    sendBegun: true,
-    copy: signedCopy(old),
-  };
-  const values = Object.fromEntries([...PIN_FIELDS, ...DETAIL_FIELDS].map((n) => [n, old[n]]));
-  const change = (content) => ({ ...about, id: newId(), updatedAt: old.updatedAt, ...content });
-  const edit = (fields) => change({ kind: 'entry', fields });
-  const isBehind = !fresh || fresh.updatedAt < old.updatedAt;
-  const items = [];
-
-  if (!fresh && !ownItems.some(isCreate)) {
-    const { label, createdAt, createdBy, createdByName } = old;
-    items.push({ ...edit({ ...values, label, createdAt }), creator: { createdBy, createdByName } });
-  } else {
-    const ownEdits = ownItems.filter((item) => item.updatedAt <= old.updatedAt);
-    const expected = Object.assign({}, fresh, ...ownEdits.map((item) => item.fields));
-    const lacking = touchedFields(expected, values);
-    if (isBehind && Object.keys(lacking).length > 0) items.push(edit(lacking));
-  }
-
-  for (const slot of SLOTS) {
-    const photo = old[`${slot}Photo`];
-    if (!photo) continue;
-    const { id, attachedAt: updatedAt, marks } = photo;
-    const ownKinds = ownItems.filter((item) => item.photoId === id).map((item) => item.kind);
-    if (!ownKinds.includes('photo')) {
-      items.push({ ...about, id, kind: 'photo', photoId: id, slot, photo, updatedAt });
-    }
-    const shown = fresh?.[`${slot}Photo`];
-    const lacksMarks =
-      JSON.stringify(marks) !== JSON.stringify(shown?.id === id ? shown.marks : []);
-    if (isBehind && lacksMarks && !ownKinds.includes('marks')) {
-      items.push(change({ kind: 'marks', photoId: id, marks }));
-    }
-  }
-  return items;
 }
 
 /** Leaves out the photos that the server shows, and those whose file has left the tablet. */
@@ -97,8 +51,11 @@ async function withPhotosToOffer(tx, items, freshOf) {
   );
   const heldUrls = new Set(rows.map((row) => row.url));
   const goneIds = new Set(lacking.map(({ id }) => id).filter((id) => !heldUrls.has(photoPath(id))));
+  // This person's own marks go even so: the server may have their photo, or get it from another.
+  const needsFile = (item) => item.kind === 'photo' || item.copy;
   return items.filter(
-    (item) => !goneIds.has(item.photoId) && !(item.kind === 'photo' && isInSlot(item)),
+    (item) =>
+      !(needsFile(item) && goneIds.has(item.photoId)) && !(item.kind === 'photo' && isInSlot(item)),
   );
 }
 

@@ -11,7 +11,7 @@ const PAUSE_AFTER_ERROR_MS = 5000;
 const GATHER = { answers: 32, ms: 1000 };
 
 /** Empties the queue for as long as `run` lasts. `onSent(items)` follows each answer's storing. */
-export function createSender(tablet, { run, link, headers, isPaused = () => false, onSent }) {
+export function createSender(tablet, { run, link, getHeaders, isPaused = () => false, onSent }) {
   const { store, status, clock, serverNow } = tablet;
   const room = { ...AT_ONCE };
   const busyLanes = new Set();
@@ -32,7 +32,7 @@ export function createSender(tablet, { run, link, headers, isPaused = () => fals
   }
 
   async function exchange(items) {
-    const options = { headers, signal: run.signal };
+    const options = { headers: getHeaders(), signal: run.signal };
     const [first] = items;
     const outagesBefore = link.outages();
     try {

@@ -50,6 +50,9 @@ export const BROKEN_RULES = {
     ],
     ['server/entries/applyChange.js', 'deletedAt = entry.deletedAt', 'deletedAt = null'],
   ],
+  'a tablet learns of a restore before it writes': [
+    ['server/sync/senders.js', 'if (headers[CURSOR_HEADER])', 'if (false)'],
+  ],
   'a newly assigned project arrives whole': [
     ['server/sync/sequence.js', "seq: eb('ranked.place', '+', base)", "seq: eb.ref('entries.seq')"],
   ],

@@ -18,20 +18,46 @@ const FATES = [
   ...['lateRequest', 'lateReply', 'lateReply', 'twice', 'lateTwin'],
 ];
 
-const step = fc.record({
-  name: fc.oneof(
-    ...Object.entries(WEIGHTS).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })),
-  ),
-  // Most steps fall on the two tablets that share a project.
-  tablet: fc.constantFrom(0, 0, 1, 2),
-  pick: fc.nat(63),
-  flag: fc.boolean(),
-});
+const only = (...names) => Object.fromEntries(names.map((name) => [name, WEIGHTS[name]]));
+
+// Tablets bring back their work after a restore, but not the office's decisions. So a history with
+// restores makes its assignments before the first backup, and the office then only edits.
+const LOGGING = only('create', 'edit', 'takePhoto', 'pullDown', 'changeSignal');
+const BEFORE_BACKUPS = { ...LOGGING, reassign: 6 };
+const AMID_RESTORES = {
+  ...LOGGING,
+  ...only('mark', 'removeAfter', 'remove', 'officeEdit', 'acceptHeldWork'),
+  ...only('release', 'wait', 'setClock', 'kill', 'audit'),
+  ...{ backUp: 2, restore: 6 },
+};
+
+const stepsOf = (weights, maxLength) =>
+  fc.array(
+    fc.record({
+      name: fc.oneof(
+        ...Object.entries(weights).map(([name, weight]) => ({
+          arbitrary: fc.constant(name),
+          weight,
+        })),
+      ),
+      // Most steps fall on the two tablets that share a project.
+      tablet: fc.constantFrom(0, 0, 1, 2),
+      pick: fc.nat(63),
+      flag: fc.boolean(),
+    }),
+    { maxLength, size: 'max' },
+  );
+
+const stepsWithRestores = fc
+  .tuple(stepsOf(BEFORE_BACKUPS, 20), stepsOf(AMID_RESTORES, 40))
+  .map(([early, late]) => [...early, { name: 'catchUp' }, { name: 'backUp' }, ...late])
+  // A restore changes the order of arrival, which decides between equal stamps. So time moves.
+  .map((steps) => steps.map((step) => ({ ...step, takesMs: 10 })));
 
 const history = fc.record({
   signal: fc.tuple(...Array(3).fill(fc.constantFrom('good', 'flaky', 'flaky', 'none'))),
   fates: fc.array(fc.constantFrom(...FATES), { minLength: 1, maxLength: 31, size: 'max' }),
-  steps: fc.array(step, { maxLength: 60, size: 'max' }),
+  steps: fc.oneof({ arbitrary: stepsOf(WEIGHTS, 60), weight: 3 }, stepsWithRestores),
 });
 
 /** A step that the app's death cuts short has saved nothing. */
@@ -44,9 +70,12 @@ async function unlessKilled(action) {
   }
 }
 
-async function takeStep(world, { name, tablet, ...choices }) {
+async function takeStep(world, { name, tablet, takesMs = 0, ...choices }) {
+  const { timers } = world.standIn;
+  timers.setSystemTime(timers.now + takesMs);
   const seat = world.seats[tablet];
   if (name === 'audit') await checkPromise(world);
+  else if (name === 'catchUp') await catchUp(world);
   else if (name in WORLD_STEPS) await WORLD_STEPS[name](world, seat, choices);
   else if (await world.wake(seat)) await TECHNICIAN_STEPS[name](world, seat, choices);
 }
@@ -67,6 +96,11 @@ async function syncEveryone(world, afterwards = () => {}) {
   }
 }
 
+async function retryAll({ tablet }) {
+  await tablet.queue.retryAll();
+  await tablet.sync.idle();
+}
+
 async function heal(world) {
   world.air.signal.fill('good');
   for (const { device } of world.seats) device.kill(Infinity);
@@ -75,6 +109,14 @@ async function heal(world) {
   for (const user of world.technicians) {
     if (world.inactiveIds.has(user.id)) await world.setActive(user, true);
   }
+}
+
+/** Lets every tablet learn of the office's decisions, and then gives each its signal back. */
+async function catchUp(world) {
+  const signal = [...world.air.signal];
+  await heal(world);
+  await syncEveryone(world);
+  world.air.signal = signal;
 }
 
 async function playHistory(stage, { signal, fates, steps }) {
@@ -89,6 +131,9 @@ async function playHistory(stage, { signal, fates, steps }) {
     await checkPromise(world);
     await heal(world);
     await syncEveryone(world);
+    // Marks are refused if they come back ahead of another tablet's photo.
+    if (world.ledger.restores > 0) await syncEveryone(world, retryAll);
+    world.isHealed = true;
     await checkPromise(world);
     await acceptHeldWork(world);
     await syncEveryone(world, (seat) => checkAgreement(world, seat));

@@ -76,7 +76,8 @@ export async function createWorld(stage, fates) {
     inactiveIds: new Set(),
     /** Sign-ins that a deactivation has ended. No other may be refused. */
     endedSignIns: new Set(),
-    ledger: { saved: [], deletes: [], outdone: [] },
+    ledger: { saved: [], deletes: [], outdone: [], restores: 0 },
+    lastBackup: null,
     seats: [0, 1, 0].map((who, index) => ({
       index,
       device: standIn.addDevice({ name: index, newId }),
@@ -84,6 +85,10 @@ export async function createWorld(stage, fates) {
       everyUser: new Set(),
       tablet: null,
     })),
+
+    /** Tablets let go of a deleted entry, so a restore takes its history for good. */
+    isForfeit: (entryId) =>
+      world.ledger.restores > 0 && world.ledger.deletes.some((made) => made.entryId === entryId),
 
     /** Starts the app if it is not running, signing in where that is needed and possible. */
     async wake(seat) {

@@ -11,10 +11,10 @@ async function chooseEntry(world, pick) {
   return choose(items, pick % 8);
 }
 
-export async function acceptHeldWork({ planner }) {
+export async function acceptHeldWork({ planner, isForfeit }) {
   const { items } = await ok(planner.get('/held-work', { limit: 1000 }));
-  if (items.length > 0)
-    await ok(planner.post('/held-work/accept', { ids: items.map((i) => i.id) }));
+  const ids = items.filter(({ entryId }) => !isForfeit(entryId)).map(({ id }) => id);
+  if (ids.length > 0) await ok(planner.post('/held-work/accept', { ids }));
 }
 
 // A planner's step may be refused, as on a done project, and then changes nothing.
@@ -65,6 +65,19 @@ export const WORLD_STEPS = {
   changeUser(world, seat) {
     seat.device.kill();
     seat.user = world.technicians.find((other) => other !== seat.user);
+  },
+
+  async backUp(world) {
+    world.lastBackup = await world.standIn.backUp();
+  },
+
+  async restore(world) {
+    if (!world.lastBackup) return;
+    await world.standIn.restore(world.lastBackup);
+    await world.renewPlanner();
+    world.ledger.restores += 1;
+    // An edit by the office is gone, unless a tablet happened to see it.
+    world.ledger.outdone = world.ledger.outdone.filter(({ seat }) => seat);
   },
 
   changeSignal(world, { index }, { pick }) {
