@@ -1,5 +1,19 @@
-import { expectSynced, logSeal, openPlanAs, saveEntry, takePhoto } from './support/entry.js';
-import { expect, expectAccessible, signIn, test, untilHeldOffline } from './support/index.js';
+import {
+  expectSynced,
+  logSeal,
+  openPlanAs,
+  saveEntry,
+  startEntry,
+  takePhoto,
+} from './support/entry.js';
+import {
+  expect,
+  expectPins,
+  expectAccessible,
+  signIn,
+  test,
+  untilHeldOffline,
+} from './support/index.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const cards = (page) => page.getByTestId('project-card');
@@ -125,4 +139,23 @@ test('the sync sheet gives a refusal’s reason, and retries or discards it', as
     [kept]: 'finished',
     [discarded]: 'before_taken',
   });
+});
+
+test('a project’s page and its plan agree on the pins, whichever was open when they changed', async ({
+  page,
+  firm,
+  site,
+}) => {
+  const openFloor = () => page.getByRole('button', { name: 'Ground floor' }).tap();
+  await signIn(page, site.technician, `/projects/${site.project.id}`);
+  await openFloor();
+  await startEntry(page);
+  await saveEntry(page);
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByText('1 open', { exact: true })).toBeVisible();
+
+  await firm.addEntry(site, { status: 'finished' });
+  await expect(page.getByText('1 finished', { exact: true })).toBeVisible();
+  await openFloor();
+  await expectPins(page, { open: 1, finished: 1 });
 });

@@ -281,6 +281,9 @@ test('a draft can be deleted until it has been assigned', async ({ page, firm, s
   await cards(page, 'project').getByText('Draft').click();
   await button(page, 'Edit project').click();
   await expect(field(page, 'Building')).toBeDisabled();
+  await expect(field(page, 'Building').locator(':checked')).toHaveText(
+    'Mill House, Leeds (Northgate Estates)',
+  );
   await expect(button(page, 'Delete')).toBeHidden();
 });
 

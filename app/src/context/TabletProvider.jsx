@@ -4,6 +4,7 @@ import { Loading } from '../components/atoms/Loading';
 import { EmptyState } from '../components/molecules/EmptyState';
 import { Strip } from '../components/molecules/Strip';
 import { useRecoverPhotos } from '../hooks/entries/useRecoverPhotos';
+import { usePinUpdates } from '../hooks/plans/usePins';
 import { useAppHeldOffline } from '../hooks/sync/useAppHeldOffline';
 import { useOpenTablet } from '../hooks/sync/useOpenTablet';
 import { useSyncStatus } from '../hooks/sync/useSyncStatus';
@@ -15,6 +16,7 @@ import { TabletContext } from './TabletContext';
 
 function BackgroundWork() {
   useSyncTriggers();
+  usePinUpdates();
   useRecoverPhotos();
   useAppHeldOffline();
   return null;

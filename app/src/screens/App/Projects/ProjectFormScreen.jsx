@@ -56,6 +56,7 @@ export default function ProjectFormScreen({ navigation, route }) {
           <>
             <FormText name="title" label={t('projects.title')} autoFocus={!projectId} />
             <BuildingField
+              building={project.building}
               disabled={wasAssigned}
               hint={wasAssigned && t('projects.buildingFixed')}
             />
