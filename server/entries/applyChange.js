@@ -34,6 +34,8 @@ export async function applyChange(tx, { entry, project, change, author: sender, 
   const { fields, stamps, deletedAt = entry.deletedAt } = effect;
   const updatedAt = [entry.record?.updatedAt ?? '', change.updatedAt].sort()[1];
   const record = entry.record || fields ? { ...entry.record, ...fields, updatedAt } : null;
+  // It may now look as it did before the restore, and still lack its authors' earlier work.
+  if (change.resent) record.resentAt = change.receivedAt;
   if (record) record.signature = await signatureOf(tx, record);
   const event = effect.event && {
     ...effect.event,

@@ -210,6 +210,19 @@ test('a tablet’s older copy does not undo an edit that it had not seen', async
   assertHas(await site.atOffice({ id }), { note: 'Corrected', status: 'before_taken' });
 });
 
+test('an author’s earlier values return to the history of an entry that another has sent back', async () => {
+  const second = await site.addTablet(site.firm.technician);
+  const backup = await site.backUp();
+  const { id } = await site.save({ note: 'First' });
+  await site.advance(SECOND);
+  await site.save({ id, note: 'Second' });
+  await site.advance(10 * SECOND);
+  await restoreAndSync(backup, second.tablet);
+  await site.sync();
+  assertHas(await site.atOffice({ id }), { note: 'Second' });
+  assertHas((await site.historyOf({ id })).at(-1), { lost: { note: 'First' } });
+});
+
 test('a signed copy puts nothing else under its author’s name', async () => {
   const { backup, other, entry } = await inheritAfterBackup();
   other.device.kill();

@@ -19,7 +19,8 @@ async function changedCopies(tx) {
     `select old.server from copies_before_restore as old join entries using (id)
      where not deleted and (version <> old.server ->> 'version'
        or entries.server ->> 'updatedAt' <> old.server ->> 'updatedAt'
-       or entries.server ->> 'signature' <> old.server ->> 'signature')`,
+       or entries.server ->> 'signature' <> old.server ->> 'signature'
+       or entries.server ->> 'resentAt' is not old.server ->> 'resentAt')`,
   );
   return rows.map((row) => JSON.parse(row.server));
 }
