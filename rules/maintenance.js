@@ -1,24 +1,26 @@
 import dayjs from 'dayjs';
 
-const DUE_SOON_DAYS = 30;
+const DUE_SOON_MS = 30 * 24 * 3_600_000;
 
-const later = (date, amount, unit) => dayjs(date).add(amount, unit).format('YYYY-MM-DD');
+// Making a formatter takes a hundred times as long as using it.
+const formatters = new Map();
 
 /** The calendar date of `instant` in the firm's time zone. */
 export function dateIn(timeZone, instant) {
   const format = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-  const parts = new Intl.DateTimeFormat('en', format).formatToParts(instant);
+  if (!formatters.has(timeZone)) formatters.set(timeZone, new Intl.DateTimeFormat('en', format));
+  const parts = formatters.get(timeZone).formatToParts(instant);
   const part = (type) => parts.find((each) => each.type === type).value;
   return `${part('year')}-${part('month')}-${part('day')}`;
 }
 
 export const nextDueDate = ({ lastDoneDate, intervalMonths }) =>
-  lastDoneDate ? later(lastDoneDate, intervalMonths, 'month') : null;
+  lastDoneDate ? dayjs(lastDoneDate).add(intervalMonths, 'month').format('YYYY-MM-DD') : null;
 
 export function maintenanceStatus(nextDue, today) {
   if (!nextDue) return 'unknown';
   if (today > nextDue) return 'overdue';
-  return nextDue <= later(today, DUE_SOON_DAYS, 'day') ? 'due_soon' : 'ok';
+  return Date.parse(nextDue) - Date.parse(today) <= DUE_SOON_MS ? 'due_soon' : 'ok';
 }
 
 /** Unknown counts as overdue: nobody can show that the work was done. */

@@ -2,10 +2,11 @@ import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { Kysely, Migrator, PostgresAdapter } from 'kysely';
 import * as firstSchema from './migrations/001-first-schema.js';
+import * as listIndexes from './migrations/002-list-indexes.js';
 import { postgresDialect } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
-const MIGRATIONS = { '001-first-schema': firstSchema };
+const MIGRATIONS = { '001-first-schema': firstSchema, '002-list-indexes': listIndexes };
 
 /** Every table, each after those that it refers to. */
 export const TABLES = firstSchema.TABLES;

@@ -1,8 +1,16 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { statementNames } from './prepared.js';
 
 // A server that loses power in mid-write must not hold the write lock for the others.
 const ABANDONED_TRANSACTION_MS = 60_000;
+
+/** Has PostgreSQL plan each prepared query once a connection, which Kysely has no way to ask. */
+class PreparingClient extends pg.Client {
+  query(text, values) {
+    return super.query({ text, values, name: statementNames.get(text) });
+  }
+}
 
 export function postgresDialect(url) {
   const types = new pg.TypeOverrides();
@@ -11,6 +19,7 @@ export function postgresDialect(url) {
   const pool = new pg.Pool({
     connectionString: url,
     types,
+    Client: PreparingClient,
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
   });
   // Unheard, a lost connection would end the process. The pool opens another when it needs one.

@@ -6,6 +6,9 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 
+/** A name for the text of each prepared query. */
+export const statementNames = new Map();
+
 /**
  * A query that is built once and run often, for the paths where building it would cost more
  * than running it. `build(db, given)` uses `given.name` wherever a value goes; the result is
@@ -16,7 +19,9 @@ export function prepared(build) {
   return async (db, values) => {
     const { adapter } = db.getExecutor();
     if (!compiledByDatabase.has(adapter)) {
-      compiledByDatabase.set(adapter, build(db, placeholders).compile());
+      const built = build(db, placeholders).compile();
+      compiledByDatabase.set(adapter, built);
+      if (!statementNames.has(built.sql)) statementNames.set(built.sql, `s${statementNames.size}`);
     }
     const compiled = compiledByDatabase.get(adapter);
     const parameters = compiled.parameters.map((each) =>

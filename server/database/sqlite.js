@@ -48,8 +48,8 @@ export function sqliteDialect(file) {
   database.pragma('temp_store = MEMORY');
   // A checkpoint syncs twice on the event loop, and the default brings one every 100 writes or so.
   database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
-  // SQLite's own knows only A to Z.
-  database.function('lower', { deterministic: true }, (text) => text?.toLowerCase() ?? null);
+  // SQLite's own lower() knows only A to Z.
+  database.function('lower_any', { deterministic: true }, (text) => text?.toLowerCase() ?? null);
 
   const statements = new Map();
   function prepare(text) {

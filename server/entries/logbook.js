@@ -26,7 +26,9 @@ export const liveEntries = (request, tx) =>
 export function selectLogbook(request, place) {
   const { search, ...filters } = valid(filterSchema, request.query);
   const query = whereGiven(liveEntries(request), 'entries', { ...filters, ...place });
-  return search ? query.where(contains('entries.label', labelSearchText(search))) : query;
+  return search
+    ? query.where(contains(request.server.db, 'entries.label', labelSearchText(search)))
+    : query;
 }
 
 /** A row's `record` as `caller` may read it. A planner's review comment is for staff. */

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import * as nodeFs from 'node:fs/promises';
+import * as nodeFs from 'node:fs';
+import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
+import { promisify } from 'node:util';
+
+const { closeSync, openSync } = nodeFs;
+const [open, writeFile] = [nodeFs.open, nodeFs.writeFile].map(promisify);
+
+export const DURABLE_STEPS = { fsync: promisify(nodeFs.fsync), rename: fs.rename };
 
 const INCOMING = 'incoming';
 // Another server that shares the folder may still be writing anything younger.
@@ -30,8 +37,8 @@ function grouped(task) {
   };
 }
 
-/** A file store in `dir`. Keys are relative paths. Tests pass an `fs` that watches or fails. */
-export function diskFiles(dir, fs = nodeFs) {
+/** A file store in `dir`. Keys are relative paths. Tests pass steps that watch or fail. */
+export function diskFiles(dir, { fsync, rename } = DURABLE_STEPS) {
   const root = resolve(dir);
   const incoming = join(root, INCOMING);
   const folders = new Map();
@@ -42,16 +49,25 @@ export function diskFiles(dir, fs = nodeFs) {
     return path;
   }
 
-  async function using(path, flags, work) {
-    const handle = await fs.open(path, flags, 0o600);
+  // Each trip to the thread pool costs a turn of the event loop, so what needs no disk takes none.
+  async function syncAfter(descriptor, work) {
     try {
-      return await work(handle);
+      await work?.();
+      await fsync(descriptor);
     } finally {
-      await handle.close();
+      closeSync(descriptor);
     }
   }
 
-  const syncFolder = grouped((folder) => using(folder, 'r', (handle) => handle.sync()));
+  const syncFolder = grouped(async (folder) => syncAfter(openSync(folder)));
+
+  async function writeSynced(path, data) {
+    const descriptor = await open(path, 'wx', 0o600);
+    await syncAfter(descriptor, async () => {
+      const chunks = data instanceof Uint8Array ? [data] : data;
+      for await (const chunk of chunks) await writeFile(descriptor, chunk);
+    });
+  }
 
   async function sweepIncoming() {
     for (const name of await fs.readdir(incoming)) {
@@ -80,11 +96,8 @@ export function diskFiles(dir, fs = nodeFs) {
       const temporary = join(incoming, `${Date.now()}-${randomUUID()}`);
       try {
         await Promise.all([ensureFolder(incoming), ensureFolder(dirname(path))]);
-        await using(temporary, 'wx', async (handle) => {
-          await handle.writeFile(data);
-          await handle.sync();
-        });
-        await fs.rename(temporary, path);
+        await writeSynced(temporary, data);
+        await rename(temporary, path);
         await syncFolder(dirname(path));
       } catch (error) {
         // A folder may have failed or been removed, so the next write makes sure of them again.

@@ -14,6 +14,8 @@ const declaresMoreThan = (request, fileBytes) => declaredBytes(request) > fileBy
 
 const unreadable = (message) => new Problem('unreadable_request', { message });
 
+const cutShort = () => unreadable('The upload was cut short, or is not a form with one file');
+
 /** Reads every body but a multipart one as JSON. An empty body is an empty object. */
 export function parseBodies(app) {
   app.removeAllContentTypeParsers();
@@ -49,6 +51,8 @@ export function discardBody(request) {
 }
 
 async function readParts(request, { maxBytes, what, receive }) {
+  // The parser would wait for ever for a sender who has already gone.
+  if (request.raw.destroyed) throw cutShort();
   const fields = {};
   let file;
   try {
@@ -65,7 +69,7 @@ async function readParts(request, { maxBytes, what, receive }) {
     // A failed write is the server's fault, and a full disk must be named as one.
     if (error instanceof Problem || ['open', 'write'].includes(error.syscall)) throw error;
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge(what, maxBytes);
-    throw unreadable('The upload was cut short, or is not a form with one file');
+    throw cutShort();
   }
   return { fields, file };
 }

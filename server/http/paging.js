@@ -42,29 +42,46 @@ function readPosition(after, keys) {
   return values.map((value, index) => keys[index].bind(value));
 }
 
+const aliasOf = (_, index) => `sortKey${index}`;
+
+function readRows(query, keys, { after, direction, limit }) {
+  const expressions = keys.map((key) => key.expression);
+  let paged = query.select(expressions.map((each, index) => each.as(aliasOf(each, index))));
+  for (const each of expressions) paged = paged.orderBy(each, direction);
+  if (after) {
+    const position = readPosition(after, keys);
+    const beyond = direction === 'asc' ? '>' : '<';
+    paged = paged
+      .where(sql`(${sql.join(expressions)})`, beyond, sql`(${sql.join(position)})`)
+      // Says nothing more, but SQLite seeks in an index on an expression only by a plain comparison.
+      .where(expressions[0], `${beyond}=`, position[0]);
+  }
+  return paged.limit(limit).execute();
+}
+
+/** Like `readPage`, for a list of `[query, keys]` parts whose keys sort each after the last. */
+export async function readPageOfParts(parts, params, direction = 'asc') {
+  const page = valid(pageSchema, params);
+  const limit = page.limit ?? LIMITS.defaultPageSize;
+  const rows = [];
+  for (const [query, keys] of parts) {
+    const wanted = { after: page.after, direction, limit: limit + 1 - rows.length };
+    if (wanted.limit > 0) rows.push(...(await readRows(query, keys, wanted)));
+  }
+
+  const aliases = parts[0][1].map(aliasOf);
+  const last = rows.length > limit && aliases.map((alias) => rows[limit - 1][alias]);
+  const withoutKeys = (row) =>
+    Object.fromEntries(Object.entries(row).filter(([name]) => !aliases.includes(name)));
+  return {
+    items: rows.slice(0, limit).map(withoutKeys),
+    next: last ? Buffer.from(JSON.stringify(last)).toString('base64url') : null,
+  };
+}
+
 /**
  * One page of `query` as `{ items, next }`, by the `limit` and `after` in `params`. It seeks by
  * `keys`, the last of them unique, so a late page costs what the first does.
  */
-export async function readPage(query, params, keys, direction = 'asc') {
-  const page = valid(pageSchema, params);
-  const limit = page.limit ?? LIMITS.defaultPageSize;
-  const expressions = keys.map((key) => key.expression);
-  const aliases = keys.map((_, index) => `sortKey${index}`);
-
-  let paged = query.select(expressions.map((each, index) => each.as(aliases[index])));
-  for (const each of expressions) paged = paged.orderBy(each, direction);
-  if (page.after) {
-    const position = sql`(${sql.join(readPosition(page.after, keys))})`;
-    paged = paged.where(sql`(${sql.join(expressions)})`, direction === 'asc' ? '>' : '<', position);
-  }
-  const rows = await paged.limit(limit + 1).execute();
-
-  const last = rows.length > limit && aliases.map((alias) => rows[limit - 1][alias]);
-  return {
-    items: rows
-      .slice(0, limit)
-      .map((row) => Object.fromEntries(Object.entries(row).filter(([n]) => !aliases.includes(n)))),
-    next: last ? Buffer.from(JSON.stringify(last)).toString('base64url') : null,
-  };
-}
+export const readPage = (query, params, keys, direction) =>
+  readPageOfParts([[query, keys]], params, direction);

@@ -1,8 +1,11 @@
 import { fork } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import { LIMITS } from '#rules/limits';
 import { refusal } from './refusals.js';
 
 const ENTRY = new URL('./childEntry.js', import.meta.url);
+// Tablets' sync goes first when the processors are busy. Only root may raise a priority.
+const PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
 const OUT_OF_MEMORY_SIGNALS = ['SIGKILL', 'SIGABRT'];
 
 /**
@@ -16,6 +19,7 @@ export function runInChild(moduleUrl, name, input, { timeoutMs = LIMITS.pdfRende
       execArgv: [],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
+    child.once('spawn', () => setPriority(child.pid, PRIORITY));
     let answer;
     const stopWith = (outcome) => {
       answer ??= outcome;

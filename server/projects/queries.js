@@ -1,14 +1,7 @@
-import { sql } from 'kysely';
-import { object } from 'yup';
-import { choice, flag, text, uuid } from '#rules/fields';
 import { isLate } from '#rules/projectStatus';
-import { PROJECT_STATUSES } from '#rules/vocabulary';
 import { plansOfBuildings } from '../buildings/plans.js';
 import { groupBy } from '../buildings/queries.js';
 import { columnsOf } from '../database/prepared.js';
-import { contains, whereGiven } from '../database/search.js';
-import { valid } from '../http/input.js';
-import { readPage, textKey } from '../http/paging.js';
 import { oneOf, visible } from '../http/scope.js';
 
 const READABLE = [
@@ -17,12 +10,10 @@ const READABLE = [
 ];
 const OF_BUILDING = ['organisationId', 'street', 'postcode', 'city', 'organisationName'];
 
-/** The projects that `caller` may see, with all that `presentProject` needs. */
-export const selectProjects = (db, caller) =>
-  visible(db, caller, 'projects')
+const withDetails = (projectsAndUsers) =>
+  projectsAndUsers
     .innerJoin('buildings as site', 'site.id', 'projects.buildingId')
     .innerJoin('organisations', 'organisations.id', 'site.organisationId')
-    .leftJoin('users', 'users.id', 'projects.technicianId')
     .leftJoin('tabletReports', 'tabletReports.technicianId', 'projects.technicianId')
     .selectAll('projects')
     .select(['site.name as buildingName', 'site.createdAt as buildingCreatedAt'])
@@ -30,6 +21,21 @@ export const selectProjects = (db, caller) =>
     .select('organisations.name as organisationName')
     .select(['users.name as technicianName', 'users.active', 'users.role'])
     .select(['reportedAt', 'tabletReports.projects as reportedProjects']);
+
+/** The projects that `caller` may see, with all that `presentProject` needs. */
+export const selectProjects = (db, caller) =>
+  withDetails(
+    visible(db, caller, 'projects').leftJoin('users', 'users.id', 'projects.technicianId'),
+  );
+
+/** Those that have a technician. A cross join makes SQLite go through them by technician. */
+export const selectAssignedProjects = (db, caller) =>
+  withDetails(
+    db
+      .selectFrom('users')
+      .crossJoin(visible(db, caller, 'projects').selectAll().as('projects'))
+      .whereRef('users.id', '=', 'projects.technicianId'),
+  );
 
 function arrival({ id, technicianId, assignedAt, reportedAt, reportedProjects }) {
   if (!technicianId) return null;
@@ -84,49 +90,4 @@ export async function readProject(db, caller, id, today) {
   const [project] = await withFloorPlans(db, [presentProject(row, caller, today)]);
   if (caller.role !== 'planner') return project;
   return { ...project, assignments: await assignmentsOf(db, id) };
-}
-
-// Years of done work come after what is still to do.
-const BY_DATE = [
-  textKey(sql`case when ${sql.ref('status')} = 'done' then 'done' else '' end`),
-  textKey(sql`coalesce(${sql.ref('plannedDate')}, '9999-99-99')`),
-  textKey('projects.createdAt'),
-  textKey('projects.id'),
-];
-
-const ORDERS = {
-  plannedDate: BY_DATE,
-  technician: [
-    textKey(sql`coalesce(lower(${sql.ref('users.name')}), '')`),
-    textKey(sql`coalesce(${sql.ref('projects.technicianId')}, '')`),
-    ...BY_DATE,
-  ],
-};
-
-const SEARCHED = ['title', 'site.name', 'street', 'city', 'organisations.name', 'users.name'];
-
-const listSchema = object({
-  status: choice(PROJECT_STATUSES),
-  technicianId: uuid(),
-  buildingId: uuid(),
-  organisationId: uuid(),
-  unassigned: flag(),
-  search: text(200),
-  order: choice(Object.keys(ORDERS)),
-});
-
-const lacksTechnician = (eb) =>
-  eb.and([
-    eb('status', '!=', 'done'),
-    eb.or([eb('users.id', 'is', null), eb('active', '=', false), eb('role', '!=', 'technician')]),
-  ]);
-
-export async function listProjects(db, caller, params, today) {
-  const { search, unassigned, order, organisationId, ...filters } = valid(listSchema, params);
-  let query = whereGiven(selectProjects(db, caller), 'projects', filters);
-  query = whereGiven(query, 'site', { organisationId });
-  if (unassigned) query = query.where(lacksTechnician);
-  if (search) query = query.where((eb) => eb.or(SEARCHED.map((name) => contains(name, search))));
-  const page = await readPage(query, params, ORDERS[order ?? 'plannedDate']);
-  return { ...page, items: page.items.map((row) => presentProject(row, caller, today)) };
 }

@@ -9,7 +9,8 @@ import { Problem } from '../http/problems.js';
 import { sendPull } from '../sync/pull.js';
 import { takeChange } from '../sync/takeChanges.js';
 import { createProject, editProject } from './editing.js';
-import { listProjects, readProject } from './queries.js';
+import { listProjects } from './list.js';
+import { readProject } from './queries.js';
 
 const assignSchema = object({
   ids: idList().required('Choose some projects'),

@@ -14,7 +14,7 @@ const tiledPicture = () =>
     .png()
     .toBuffer();
 
-/** A firm with one of every record, the routes that its server registered, and ways to add more. */
+/** A furnished firm, and the routes that its server registered. */
 export async function startWorld() {
   const registered = [];
   // createApp hands the server over with its routes already in it, too late for this hook.
@@ -25,6 +25,11 @@ export async function startWorld() {
   subscribe('fastify.initialization', watch);
   const firm = await startFirm();
   unsubscribe('fastify.initialization', watch);
+  return { ...(await furnish(firm)), registered };
+}
+
+/** Gives a staffed firm one of every record, and ways to add more. */
+export async function furnish(firm) {
   const { admin, planner, technician } = firm;
   const site = await firm.addSite();
   const buildingId = site.building.id;
@@ -72,7 +77,7 @@ export async function startWorld() {
 
   const floor = { buildingId, floorLabel: 'Plant room' };
   return {
-    ...{ ...firm, ...site, site, buildingId, former, deactivated, registered, add },
+    ...{ ...firm, ...site, site, buildingId, former, deactivated, add },
     samples: { paper, doors, floor },
     tiledPlan: await ok(planner.upload('/floor-plans', floor, await tiledPicture())),
     entry: await add.finishedEntry(),

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { LIMITS, MEGABYTE } from '#rules/limits';
-import { BUFFER_COUNT } from '../../files/withUploadedBytes.js';
+import { borrowBuffer, BUFFER_COUNT, giveBack } from '../../files/buffers.js';
 import { answered, jpeg, multipartBody, ok, sha256Of, sharedFirm } from '../support/index.js';
 
 const firm = await sharedFirm({ fastifyOptions: { forceCloseConnections: true } });
@@ -123,4 +123,19 @@ test('stalled uploads hold up no other, and each keeps its own bytes', async () 
 
   await stalled.pop()();
   await Promise.all(stalled.map((finish) => finish()));
+});
+
+test('senders who leave, in mid-upload or while they wait, keep no buffer', async () => {
+  const { headers, payload } = formOf(await jpeg());
+  const begun = Array.from({ length: BUFFER_COUNT * 2 }, () =>
+    beginUpload({ ...headers, 'content-length': payload.length }),
+  );
+  for (const { sending } of begun) sending.write(payload.subarray(0, -60));
+  await pause(300);
+  for (const { sending } of begun.reverse()) sending.destroy();
+  await Promise.all(begun.map(({ answer }) => assert.rejects(answer)));
+
+  const buffers = await Promise.all(Array.from({ length: BUFFER_COUNT }, borrowBuffer));
+  assert.equal(new Set(buffers.filter(Boolean)).size, BUFFER_COUNT);
+  buffers.forEach(giveBack);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { fstatSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,7 +9,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { openDatabase } from '../../database/open.js';
 import { write } from '../../database/write.js';
-import { diskFiles } from '../../files/diskFiles.js';
+import { diskFiles, DURABLE_STEPS } from '../../files/diskFiles.js';
 import { updateProject } from '../../projects/transitions.js';
 import {
   answered,
@@ -24,27 +25,27 @@ const filesDir = path.join(folder, 'files');
 
 let afterStep = async () => {};
 
-/** The real file system, which tells `afterStep` of each step that makes a file durable. */
-const watchedFs = {
-  ...fs,
+async function nameOfFolder(descriptor) {
+  const { ino } = fstatSync(descriptor);
+  const inside = await fs.readdir(folder, { recursive: true });
+  const isIt = (each) => statSync(path.join(folder, each), { throwIfNoEntry: false })?.ino === ino;
+  return path.basename(inside.find(isIt) ?? folder);
+}
+
+/** The real steps that make a file durable, which tell `afterStep` when each is done. */
+const watchedSteps = {
   async rename(from, to) {
-    await fs.rename(from, to);
+    await DURABLE_STEPS.rename(from, to);
     await afterStep('renamed');
   },
-  async open(file, ...options) {
-    const handle = await fs.open(file, ...options);
-    const sync = handle.sync.bind(handle);
-    handle.sync = async () => {
-      await sync();
-      await afterStep(
-        (await handle.stat()).isFile() ? 'file synced' : `synced ${path.basename(file)}`,
-      );
-    };
-    return handle;
+  async fsync(descriptor) {
+    await DURABLE_STEPS.fsync(descriptor);
+    const isFile = fstatSync(descriptor).isFile();
+    await afterStep(isFile ? 'file synced' : `synced ${await nameOfFolder(descriptor)}`);
   },
 };
 
-const firm = await sharedFirm({ files: diskFiles(filesDir, watchedFs) });
+const firm = await sharedFirm({ files: diskFiles(filesDir, watchedSteps) });
 after(() => fs.rm(folder, { recursive: true }));
 const site = await firm.newSite();
 const today = () => firm.stamp().slice(0, 10);
