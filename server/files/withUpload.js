@@ -14,16 +14,18 @@ export async function* contentOf(path) {
   yield* createReadStream(path);
 }
 
-/** Receives an upload into a temporary file, which lasts as long as `work` does. */
+/** Receives an upload's `files`, end to end, at a temporary `path` that lasts as long as `work`. */
 export async function withUploadOnDisk(request, form, work) {
   const path = join(tmpdir(), `bmf-upload-${randomUUID()}`);
+  let flags = 'wx';
   async function save(stream) {
-    const saved = createWriteStream(path, { flags: 'wx', mode: 0o600 });
+    const saved = createWriteStream(path, { flags, mode: 0o600 });
+    flags = 'a';
     await pipeline(stream, saved);
     return saved.bytesWritten;
   }
   try {
-    return await work({ ...(await readUpload(request, form, save)), path });
+    return await work({ files: await readUpload(request, form, save), path });
   } finally {
     await rm(path, { force: true });
   }
@@ -32,7 +34,7 @@ export async function withUploadOnDisk(request, form, work) {
 /** Receives a plan or a document, and tells `work` its `fields`, `path` and `kind`. */
 export function withUpload(request, { schema, what }, work) {
   const form = { schema, what, maxBytes: LIMITS.planOrDocumentBytes };
-  return withUploadOnDisk(request, form, async ({ fields, path }) => {
+  return withUploadOnDisk(request, form, async ({ files: [{ fields }], path }) => {
     const kind = await fileKind(path);
     if (!kind) throw refusal('not_pdf_or_picture');
     return work({ fields, path, kind });

@@ -3,9 +3,9 @@ import { LIMITS, MEGABYTE } from '#rules/limits';
 import { valid } from './input.js';
 import { Problem, invalid, tooLarge } from './problems.js';
 
-// What a multipart body may hold beside its file.
+// What a multipart body may hold beside its files.
 const FORM_BYTES = MEGABYTE;
-const FORM_LIMITS = { files: 1, fields: 30, fieldSize: 16 * 1024 };
+const FORM_LIMITS = { fields: 30, fieldSize: 16 * 1024 };
 
 /** NaN for a body of unknown length. */
 export const declaredBytes = (request) => Number(request.headers['content-length']);
@@ -14,7 +14,7 @@ const declaresMoreThan = (request, fileBytes) => declaredBytes(request) > fileBy
 
 const unreadable = (message) => new Problem('unreadable_request', { message });
 
-const cutShort = () => unreadable('The upload was cut short, or is not a form with one file');
+const cutShort = () => unreadable('The upload was cut short, or has too many files or fields');
 
 /** Reads every body but a multipart one as JSON. An empty body is an empty object. */
 export function parseBodies(app) {
@@ -50,20 +50,23 @@ export function discardBody(request) {
   });
 }
 
-async function readParts(request, { maxBytes, what, receive }) {
+async function readParts(request, { maxBytes, what, fileNames }, receive) {
   // The parser would wait for ever for a sender who has already gone.
   if (request.raw.destroyed) throw cutShort();
-  const fields = {};
-  let file;
+  const files = fileNames.map(() => ({ fields: {} }));
+  const limits = { ...FORM_LIMITS, files: files.length, fileSize: maxBytes };
+  let received = 0;
   try {
-    for await (const part of request.parts({ limits: { ...FORM_LIMITS, fileSize: maxBytes } })) {
+    for await (const part of request.parts({ limits })) {
+      const file = files[received] ?? files.at(-1);
       if (part.type === 'field') {
-        fields[part.fieldname] = part.value;
+        file.fields[part.fieldname] = part.value;
         continue;
       }
       // The parser would read an oversized file to its end before saying so.
       part.file.on('limit', () => part.file.destroy(tooLarge(what, maxBytes)));
-      file = { name: part.fieldname, size: await receive(part.file) };
+      Object.assign(file, { name: part.fieldname, size: await receive(part.file) });
+      received += 1;
     }
   } catch (error) {
     // A failed write is the server's fault, and a full disk must be named as one.
@@ -71,19 +74,23 @@ async function readParts(request, { maxBytes, what, receive }) {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge(what, maxBytes);
     throw cutShort();
   }
-  return { fields, file };
+  return files;
 }
 
 /**
- * Reads a multipart body: its `fields`, checked by `schema`, and its file, whose stream `receive`
- * takes, giving its `size`. `what` names the file in the answer to one over `maxBytes`: "A photo".
+ * Reads a multipart body with the files `fileNames`, each after its own fields. `receive` takes
+ * each file's stream in turn, and gives its size. Resolves to a list of `{ name, size, fields }`,
+ * checked by `schema`. `what` names a file in the answer to one over `maxBytes`, as in "A photo".
  */
-export async function readUpload(request, { schema, maxBytes, what }, receive) {
+export async function readUpload(request, form, receive) {
+  const { schema, maxBytes, what, fileNames = ['file'] } = form;
   if (!request.isMultipart()) throw invalid({ file: 'Send the file as multipart/form-data' });
-  if (declaresMoreThan(request, maxBytes)) throw tooLarge(what, maxBytes);
-  const { fields, file } = await readParts(request, { maxBytes, what, receive });
-  const checked = schema ? valid(schema, fields) : {};
-  if (file?.name !== 'file') throw invalid({ file: 'Choose a file' });
-  if (file.size === 0) throw invalid({ file: 'The file is empty' });
-  return { fields: checked, size: file.size };
+  if (declaresMoreThan(request, maxBytes * fileNames.length)) throw tooLarge(what, maxBytes);
+  const files = await readParts(request, { ...form, fileNames }, receive);
+  return files.map(({ name, size, fields }, index) => {
+    const checked = schema ? valid(schema, fields) : {};
+    if (name !== fileNames[index]) throw invalid({ [fileNames[index]]: 'Choose a file' });
+    if (size === 0) throw invalid({ [name]: 'The file is empty' });
+    return { name, size, fields: checked };
+  });
 }

@@ -1,7 +1,7 @@
 import { SIGNED_IN, STAFF } from '../auth/access.js';
 import { sendFile } from '../files/originals.js';
 import { makeThumbnail } from '../pictures/thumbnail.js';
-import { takePhoto } from './upload.js';
+import { takeBothPhotos, takePhoto } from './upload.js';
 
 const JPEG = 'image/jpeg';
 
@@ -19,6 +19,7 @@ async function thumbnailOf({ server: { files }, log }, { fileKey }) {
 
 export default async function photoRoutes(app) {
   app.post('/entries/:id/photos/:slot', STAFF, takePhoto);
+  app.post('/entries/:id/photos', STAFF, takeBothPhotos);
 
   app.get('/photos/:id', SIGNED_IN, async (request, reply) => {
     const photo = await request.find('photos', request.params.id);

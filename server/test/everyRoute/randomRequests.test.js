@@ -57,6 +57,11 @@ const asText = (value) =>
 const textsOf = (fields) =>
   Object.fromEntries(Object.entries(Object(fields)).map(([key, value]) => [key, asText(value)]));
 
+function cutShort(file, place) {
+  if (Buffer.isBuffer(file)) return file.subarray(0, place % file.length);
+  return { ...file, after: cutShort(file.after, place) };
+}
+
 function spoil(route, { file, ...valid }, changes) {
   const request = {
     query: {},
@@ -76,7 +81,7 @@ function spoil(route, { file, ...valid }, changes) {
     body,
     query: textsOf(query),
     form: file && form && textsOf(form),
-    file: place % 5 === 1 ? file?.subarray(0, place % file.length) : file,
+    file: place % 5 === 1 && file ? cutShort(file, place) : file,
   };
 }
 

@@ -108,6 +108,14 @@ export const WORK_ROUTES = [
     },
   ],
   [
+    'POST /entries/:id/photos',
+    OWN_TECHNICIAN,
+    async (w) => {
+      const file = { before: await jpeg(), after: await jpeg() };
+      return id(w.add.entry(), { form: change(w, { capturedAt: w.stamp() }), file });
+    },
+  ],
+  [
     'DELETE /entries/:id/photos/after',
     OWN_TECHNICIAN,
     async (w) => {

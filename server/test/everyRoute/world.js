@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import sharp from 'sharp';
 import { PLAN_FORM } from '#rules/limits';
-import { jpeg, multipartBody, ok, planPicture, startFirm } from '../support/index.js';
+import { jpeg, multipartOf, ok, planPicture, startFirm } from '../support/index.js';
 
 export const DRAFT_TITLE = 'Unannounced survey';
 export const HELD_NOTE = 'Sent after reassignment';
@@ -88,12 +88,17 @@ export async function furnish(firm) {
   };
 }
 
-/** Sends `{ query, body, form, file }` to a route; its other keys fill the route's `:names`. */
+/**
+ * Sends `{ query, body, form, file }` to a route; its other keys fill the route's `:names`.
+ * `file` is a Buffer, or several by name.
+ */
 export function sendTo(caller, route, { query, body, form, file, ...names }) {
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(names[name]));
   const json = { headers: { 'content-type': 'application/json' }, payload: JSON.stringify(body) };
-  const content = form ? multipartBody(form, file) : body !== undefined && json;
+  const files = Buffer.isBuffer(file) ? { file } : file;
+  const parts = () => Object.entries(files).map(([name, bytes]) => ({ fields: form, name, bytes }));
+  const content = form ? multipartOf(parts()) : body !== undefined && json;
   return caller.send(method, path, { params: query, ...content });
 }
 

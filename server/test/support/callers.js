@@ -2,20 +2,26 @@ import assert from 'node:assert/strict';
 
 const BOUNDARY = 'bmf-test-boundary-5f1c9a7e3d2b4860';
 
-/** A multipart body with its fields first and its file last. */
-export function multipartBody(fields, bytes, filename = 'upload') {
+/** A multipart body of `{ fields, name, bytes }` files, each after its fields. */
+export function multipartOf(files) {
   const head = (disposition) =>
     `--${BOUNDARY}\r\ncontent-disposition: form-data; ${disposition}\r\n`;
-  const parts = Object.entries(fields)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${head(`name="${name}"`)}\r\n${value}\r\n`);
-  const fileHead = `${head(`name="file"; filename="${filename}"`)}content-type: application/octet-stream\r\n\r\n`;
-  const pieces = [...parts, fileHead, bytes, `\r\n--${BOUNDARY}--\r\n`];
+  const pieces = files.flatMap(({ fields, name, bytes, filename = 'upload' }) => [
+    ...Object.entries(fields)
+      .filter(([, value]) => value !== undefined)
+      .map(([field, value]) => `${head(`name="${field}"`)}\r\n${value}\r\n`),
+    `${head(`name="${name}"; filename="${filename}"`)}content-type: application/octet-stream\r\n\r\n`,
+    bytes,
+    '\r\n',
+  ]);
   return {
     headers: { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` },
-    payload: Buffer.concat(pieces.map((piece) => Buffer.from(piece))),
+    payload: Buffer.concat([...pieces, `--${BOUNDARY}--\r\n`].map((piece) => Buffer.from(piece))),
   };
 }
+
+export const multipartBody = (fields, bytes, filename) =>
+  multipartOf([{ fields, name: 'file', bytes, filename }]);
 
 /** Sends requests straight into a Fastify app. */
 export const injecting = (app) => async (request) => {
