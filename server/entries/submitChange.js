@@ -1,4 +1,4 @@
-import { findHeldWork, holdChange } from '../heldWork/hold.js';
+import { findHeldWork, holdChange, needsHeldPhoto } from '../heldWork/hold.js';
 import { Problem } from '../http/problems.js';
 import { findPhoto } from '../photos/effects.js';
 import { asResent } from '../sync/resent.js';
@@ -20,13 +20,13 @@ async function findRepeat(tx, { kind, entryId, changeId, slot, photo }) {
 }
 
 /** Why a technician's change comes too late to apply, or null. */
-function reasonToHold({ standing, project, entry, change, earlierHeld }) {
+async function reasonToHold(tx, { standing, project, entry, change, earlierHeld }) {
   // Deleting what is deleted leaves the planner nothing to decide.
   if (change.kind === 'delete' && entry.deletedAt && !earlierHeld) return null;
   if (standing !== 'assigned') return standing;
   if (project.status === 'done') return 'project_done';
   if (entry.deletedAt) return 'entry_deleted';
-  return earlierHeld ? 'earlier_held' : null;
+  return earlierHeld || (await needsHeldPhoto(tx, change, entry.record)) ? 'earlier_held' : null;
 }
 
 function checkPlannerMayChange(project, entry) {
@@ -57,7 +57,8 @@ export async function submitChange(tx, sender, sent) {
 
   if (standing === 'planner') checkPlannerMayChange(project, entry);
   const reason =
-    standing !== 'planner' && reasonToHold({ standing, project, entry, change, earlierHeld });
+    standing !== 'planner' &&
+    (await reasonToHold(tx, { standing, project, entry, change, earlierHeld }));
   if (change.kind !== 'photo') {
     await keepReceipt(tx, entry.id, change.changeId, { held: Boolean(reason) });
   }

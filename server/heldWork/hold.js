@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { preparedInsert, preparedRow } from '../database/prepared.js';
+import { canAttachPhoto } from '#rules/entryStatus';
+import { prepared, preparedInsert, preparedRow } from '../database/prepared.js';
 import { nextSeq } from '../database/write.js';
 import { planOfProject } from '../entries/pins.js';
 import { recordPhoto } from '../photos/effects.js';
@@ -14,6 +15,24 @@ export const findHeldWork = preparedRow((db, { entryId, senderId }) =>
     .where('settledAt', 'is', null)
     .limit(1),
 );
+
+const selectHeldChanges = prepared((db, { entryId }) =>
+  db
+    .selectFrom('heldWork')
+    .select('change')
+    .where('entryId', '=', entryId)
+    .where('settledAt', 'is', null),
+);
+
+/** Whether a change builds on anyone's held photo, as when a restore has undone its acceptance. */
+export async function needsHeldPhoto(tx, { kind, entryId, slot, photoId }, record) {
+  const lacksBefore = kind === 'photo' && record && !canAttachPhoto(record, slot);
+  if (!lacksBefore && kind !== 'marks') return false;
+  return (await selectHeldChanges(tx, { entryId }))
+    .map((row) => JSON.parse(row.change))
+    .filter((held) => held.kind === 'photo')
+    .some((held) => (lacksBefore ? held.slot === 'before' : held.photo.id === photoId));
+}
 
 const insertHeld = preparedInsert('heldWork', [
   ...['id', 'seq', 'projectId', 'entryId', 'senderId', 'reason', 'receivedAt', 'state', 'change'],

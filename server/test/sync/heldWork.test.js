@@ -142,6 +142,25 @@ test('later writes follow held work on their entry until it is settled', async (
   assert.equal((await answered(edit(entry, { material: 'PVC' }), 200)).note, 'later');
 });
 
+test("a successor's work that needs a held photo is held behind it", async () => {
+  const site = await firm.newSite();
+  const [marked, finished] = [await firm.addEntry(site), await firm.addEntry(site)];
+  await assign(site, otherTechnician);
+  const { photoId } = await answered(sendPhoto(marked, 'before'), 202);
+  await answered(sendPhoto(finished, 'after', {}, otherTechnician), 409);
+  await answered(sendPhoto(finished, 'before'), 202);
+
+  const marks = [{ colour: '#ff0000', points: [[0.1, 0.2]] }];
+  const mark = (id) => otherTechnician.put(`/entries/${marked.id}/marks`, { photoId: id, marks });
+  await answered(mark(randomUUID()), 404);
+  await answered(mark(photoId), 202);
+  await answered(sendPhoto(finished, 'after', {}, otherTechnician), 202);
+
+  await acceptAll(site);
+  assert.deepEqual((await storedEntry(marked)).beforePhoto.marks, marks);
+  assert.equal((await storedEntry(finished)).status, 'finished');
+});
+
 test('accepting is all or nothing, and says when an item needs an earlier one', async () => {
   const site = await reassignedSite();
   const entry = await sendLateSeal(site);

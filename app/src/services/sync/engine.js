@@ -2,6 +2,7 @@ import { ApiError, OfflineError } from '../api/errors.js';
 import { createDownloader } from './downloader.js';
 import { createHousekeeping } from './housekeeping.js';
 import { createLink } from './link.js';
+import { postponeIfUnseen } from './outcomes.js';
 import { createPuller } from './puller.js';
 import { makeDue } from './queueActions.js';
 import { createReporter } from './report.js';
@@ -22,6 +23,7 @@ export function startEngine(tablet, restart) {
     onSent,
     getHeaders: () => ({ 'x-bmf-cursor': store.state.cursor }),
     isPaused: () => store.state.restoring,
+    review: (outcome) => postponeIfUnseen(outcome, store.state.projectIds),
   });
   const downloader = createDownloader(tablet, { run, link });
   const housekeeping = createHousekeeping(tablet);

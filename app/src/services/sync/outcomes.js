@@ -26,6 +26,17 @@ export function outcomeOfError(item, status, body) {
 
 const copyIn = ({ item, body }) => (item.kind === 'photo' ? body.entry : body.label && body);
 
+/**
+ * A repeat from someone who has lost the project is answered without the entry. Its item stays
+ * until a pull has taken the project away, or the screen would go back to the older copy.
+ */
+export function postponeIfUnseen(outcome, projectIds) {
+  const { item, type, body } = outcome;
+  if (type !== 'acknowledged' || !item.entryId || item.kind === 'delete') return outcome;
+  const isUnseen = !body.held && !body.deleted && !copyIn(outcome);
+  return isUnseen && projectIds.includes(item.projectId) ? { item, type: 'postponed' } : outcome;
+}
+
 async function acceptProjectAnswer(tx, { item, body }) {
   if (!body.status) return;
   // Shown until a later pull, as nothing says whether this or the stored copy is the newer.
@@ -42,12 +53,11 @@ function acceptCopy(tx, outcome) {
   if (isNewer(entry, row)) tx.putRow(withCopy(row, entry));
 }
 
-async function acceptDelete(tx, { item, body }) {
-  tx.dequeue(tx.queue.itemsOf(item.entryId));
+/** Answers a delete, and also a repeat of any change to an entry that has since been deleted. */
+function acceptTombstone(tx, { item, body }) {
   const row = tx.row(item.entryId);
-  // Since this delete, a planner may have brought the entry back.
-  if (!body.deleted || body.version < row.version) return;
-  tx.putRow(asDeleted(row, body.version));
+  // A planner may have brought the entry back since.
+  if (row && body.version >= row.version) tx.putRow(asDeleted(row, body.version));
 }
 
 async function storeAcknowledged(tx, outcomes, { now, at }) {
@@ -55,8 +65,10 @@ async function storeAcknowledged(tx, outcomes, { now, at }) {
   await tx.loadRows(items.map((item) => item.entryId));
   tx.dequeue(items);
   for (const outcome of outcomes) {
-    if (outcome.item.kind === 'delete') await acceptDelete(tx, outcome);
-    if (!outcome.item.entryId) await acceptProjectAnswer(tx, outcome);
+    const { kind, entryId } = outcome.item;
+    if (kind === 'delete') tx.dequeue(tx.queue.itemsOf(entryId));
+    if (!entryId) await acceptProjectAnswer(tx, outcome);
+    else if (outcome.body.deleted) acceptTombstone(tx, outcome);
     else acceptCopy(tx, outcome);
   }
   await recordSentWork(

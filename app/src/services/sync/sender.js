@@ -10,8 +10,12 @@ const PAUSE_AFTER_ERROR_MS = 5000;
 // While a backlog fills every place, its answers share a commit, and the screen is redrawn once.
 const GATHER = { answers: 32, ms: 1000 };
 
-/** Empties the queue for as long as `run` lasts. `onSent(items)` follows each answer's storing. */
-export function createSender(tablet, { run, link, getHeaders, isPaused = () => false, onSent }) {
+/**
+ * Empties the queue for as long as `run` lasts. Each outcome passes through `review`, and
+ * `onSent(items)` follows its storing.
+ */
+export function createSender(tablet, { run, link, getHeaders, onSent, ...options }) {
+  const { isPaused = () => false, review = (outcome) => outcome } = options;
   const { store, status, clock, serverNow } = tablet;
   const room = { ...AT_ONCE };
   const busyLanes = new Set();
@@ -32,13 +36,13 @@ export function createSender(tablet, { run, link, getHeaders, isPaused = () => f
   }
 
   async function exchange(items) {
-    const options = { headers: getHeaders(), signal: run.signal };
+    const request = { headers: getHeaders(), signal: run.signal };
     const [first] = items;
     const outagesBefore = link.outages();
     try {
-      if (first.kind !== 'photo') return await sendChanges(tablet, items, options);
+      if (first.kind !== 'photo') return await sendChanges(tablet, items, request);
       const onProgress = (fraction) => status.setProgress(first.id, fraction);
-      return await sendPhoto(tablet, first, { ...options, onProgress });
+      return await sendPhoto(tablet, first, { ...request, onProgress });
     } catch (error) {
       // The others in each lane were only waiting behind its first.
       const heads = items.filter((item, at) => at === 0 || laneOf(item) !== laneOf(items[at - 1]));
@@ -55,7 +59,7 @@ export function createSender(tablet, { run, link, getHeaders, isPaused = () => f
   /** Stores the outcomes that `getOutcomes` gives for `items`, whose lanes may then go on. */
   async function settle(items, getOutcomes) {
     try {
-      const outcomes = await getOutcomes();
+      const outcomes = (await getOutcomes()).map(review);
       const times = { now: clock.now(), at: new Date(serverNow()).toISOString() };
       // A stopped run stores nothing: its answers may be from before a restore.
       if (outcomes.length > 0) {

@@ -12,7 +12,11 @@ export async function startStage() {
   const standIn = await startStandIn();
   const { firm } = standIn;
   const { building, plan, project } = await firm.addSite();
-  const second = await firm.addProject(building, { technicianId: firm.otherTechnician.id });
+  // Its own title keeps the order of a tablet's list, and so each history, free of random ids.
+  const second = await firm.addProject(building, {
+    title: 'Stairwell seals',
+    technicianId: firm.otherTechnician.id,
+  });
   return {
     standIn,
     plan,
