@@ -19,13 +19,23 @@ export const LOGBOOK_ORDER = [textKey('entries.createdAt'), textKey('entries.id'
 export const liveEntries = (request, tx) =>
   request.visible('entries', tx).where('entries.deletedAt', 'is', null);
 
+function entriesIn(request, place) {
+  const entries = liveEntries(request);
+  if (!place.buildingId || request.caller.role !== 'technician') {
+    return whereGiven(entries, 'entries', place);
+  }
+  // A technician's are few of a building's entries, and quicker to find by their projects.
+  const projects = whereGiven(request.visible('projects'), 'projects', place).select('projects.id');
+  return entries.where('entries.projectId', 'in', projects);
+}
+
 /**
  * The caller's entries in `place` (`{ projectId }`, `{ buildingId }` or `{ floorPlanId }`), by the
  * filters in the request's query.
  */
 export function selectLogbook(request, place) {
   const { search, ...filters } = valid(filterSchema, request.query);
-  const query = whereGiven(liveEntries(request), 'entries', { ...filters, ...place });
+  const query = whereGiven(entriesIn(request, place), 'entries', filters);
   return search
     ? query.where(contains(request.server.db, 'entries.label', labelSearchText(search)))
     : query;
