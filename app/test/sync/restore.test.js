@@ -140,7 +140,7 @@ test('inherited work that only this tablet still holds is sent back too', async 
   assertHas(await site.atOffice(entry), { label, note, beforePhotoUrl, afterPhotoUrl });
 });
 
-/** Tom logs a marked seal that the backup lacks, and only the tablet of his successor has it. */
+/** A marked seal that the backup lacks, and that only the tablet of its author's successor has. */
 async function inheritAfterBackup() {
   const { otherTechnician } = site.firm;
   const other = await site.addTablet(otherTechnician);
