@@ -113,7 +113,7 @@ test('the sync sheet gives a refusal’s reason, and retries or discards it', as
     headers: { 'x-bmf-time': new Date().toISOString() },
     json: { code: 'invalid', message: 'The picture is cut short' },
   };
-  await page.context().route('**/photos/after', (route) => route.fulfill(refusal));
+  await page.context().route(/\/photos(\/after)?$/, (route) => route.fulfill(refusal));
   const kept = await logSeal(page, { x: 0.2, y: 0.3 });
   const discarded = await logSeal(page, { x: 0.4, y: 0.6 });
 

@@ -8,7 +8,8 @@ export const documentRepository = (api) => ({
   get: (id) => api.get(`/documents/${id}`),
   remove: (id) => api.delete(`/documents/${id}`),
   pick: async () => (await pickFiles({ types: ['application/pdf', 'image/*'] }))[0],
-  upload: (fields, file, options) => api.upload('/documents', fields, file.part, options),
+  upload: (fields, file, options) =>
+    api.upload('/documents', [{ fields, part: file.part }], options),
   open: async (fileUrl, options) => holdBytes(await api.download(fileUrl, options)),
   save: (uri, { title, mimeType }) =>
     saveFile(uri, { name: fileNameFor(title, mimeType), mimeType }),

@@ -98,8 +98,8 @@ export function createDevice({
       // React Native's networking reads a `{ uri }` part from the disk.
       const toBlob = (part) =>
         part.uri ? new Blob([new fileSystem.File(part.uri).bytesSync()], part) : part;
-      const upload = (path, fields, part, options) =>
-        client.upload(path, fields, toBlob(part), options);
+      const withBlob = (file) => ({ ...file, part: toBlob(file.part) });
+      const upload = (path, given, options) => client.upload(path, given.map(withBlob), options);
       const storage = { estimate: async () => ({ quota: device.disk.capacity, usage: 0 }) };
 
       device.api = { ...client, upload };

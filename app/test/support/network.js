@@ -1,9 +1,23 @@
 import { Buffer } from 'node:buffer';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { AxiosError, CanceledError } from 'axios';
-import { multipartBody } from '../../../server/test/support/callers.js';
+import { multipartOf } from '../../../server/test/support/callers.js';
 
 const JSON_TYPE = { 'content-type': 'application/json; charset=utf-8' };
+
+async function filesIn(form) {
+  const files = [];
+  let fields = {};
+  for (const [name, value] of form) {
+    if (typeof value === 'string') {
+      fields[name] = value;
+    } else {
+      files.push({ name, fields, bytes: await value.arrayBuffer() });
+      fields = {};
+    }
+  }
+  return files;
+}
 
 async function toRequest(config) {
   const query = config.params ? `?${new URLSearchParams(config.params)}` : '';
@@ -12,8 +26,7 @@ async function toRequest(config) {
   );
   const request = { method: config.method.toUpperCase(), url: config.url + query, headers };
   if (!(config.data instanceof FormData)) return { ...request, payload: config.data };
-  const { file, ...fields } = Object.fromEntries(config.data);
-  const body = multipartBody(fields, await file.arrayBuffer());
+  const body = multipartOf(await filesIn(config.data));
   return { ...request, payload: body.payload, headers: { ...headers, ...body.headers } };
 }
 

@@ -1,27 +1,12 @@
 // Faults that similar apps have shipped, one test each.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { photoPath } from '@bmf/rules/entryStatus';
 import { jpeg } from '../../../server/test/support/index.js';
-import { pathOf } from '../../src/services/sync/fileRecords.js';
-import { sha256, stagePhoto } from '../support/device.js';
+import { stagePhoto } from '../support/device.js';
 import { faults } from '../support/network.js';
 import { assertHas, CHANGES, MINUTE, SECOND, UPLOADS, siteForEachTest } from './site.js';
 
 const site = siteForEachTest();
-
-const keyOf = (photo) =>
-  [...site.device.disk.files.keys()].find((key) => key.endsWith(pathOf(photoPath(photo.id))));
-
-async function assertArrivedWhole(entry) {
-  const planner = await site.planner();
-  const arrived = await site.atOffice(entry);
-  for (const slot of ['beforePhoto', 'afterPhoto']) {
-    const { bytes } = await planner.get(arrived[`${slot}Url`]);
-    assert.equal(sha256(bytes), entry[slot].sha256);
-  }
-  assert.equal(site.status().waiting, 0);
-}
 
 test('a draft and its photo outlive the app being closed in the camera', async () => {
   const photo = await stagePhoto(site.tablet, await jpeg());
@@ -30,7 +15,7 @@ test('a draft and its photo outlive the app being closed in the camera', async (
   site.timers.setSystemTime(site.clock.now() + 5000 * MINUTE);
   await site.restart();
   assert.deepEqual(await site.tablet.drafts.list(site.project.id), [{ key: 'seal', value: draft }]);
-  assert.ok(keyOf(photo));
+  assert.ok(site.fileOf(photo));
 });
 
 test('queued photos are found after an update has moved the app’s storage', async () => {
@@ -39,7 +24,7 @@ test('queued photos are found after an update has moved the app’s storage', as
   site.device.disk.home = 'file:///app/second';
   restoreSignal();
   await site.restart();
-  await assertArrivedWhole(entry);
+  await site.assertArrivedWhole(entry);
 });
 
 test('a purge of the cache takes no queued photo', async () => {
@@ -49,7 +34,7 @@ test('a purge of the cache takes no queued photo', async () => {
   for (const key of files.keys()) if (!key.startsWith('documents/')) files.delete(key);
   restoreSignal();
   await site.sync();
-  await assertArrivedWhole(entry);
+  await site.assertArrivedWhole(entry);
 });
 
 test('requests that were under way go again after a restart', async () => {
@@ -58,7 +43,7 @@ test('requests that were under way go again after a restart', async () => {
   assert.equal(site.status().sending, true);
   switchOff();
   await site.restart();
-  await assertArrivedWhole(entry);
+  await site.assertArrivedWhole(entry);
 });
 
 test('a save does not wait behind a stalled upload, even of the same entry', async () => {
@@ -95,7 +80,7 @@ test('an entry is not synced until its photos are', async () => {
 test('one bad photo holds up only its own entry', async () => {
   const restoreSignal = await site.loseSignal();
   const [bad, ...good] = [await site.saveFinished(), await site.saveFinished()];
-  site.device.disk.files.set(keyOf(bad.beforePhoto), Buffer.from('not a picture'));
+  site.device.disk.files.set(site.fileOf(bad.beforePhoto), Buffer.from('not a picture'));
   restoreSignal();
   await site.sync();
   assertHas(await site.atOffice(good[0]), { status: 'finished' });
@@ -131,7 +116,7 @@ for (const [name, fault] of Object.entries(INTERCEPTIONS)) {
     assert.ok(site.device.session);
     switchOff();
     await site.advance(15 * SECOND);
-    await assertArrivedWhole(entry);
+    await site.assertArrivedWhole(entry);
   });
 }
 
@@ -142,7 +127,7 @@ test('sync comes back by itself after a restart offline', async () => {
   await site.advance(2 * MINUTE);
   restoreSignal();
   await site.advance(15 * SECOND);
-  await assertArrivedWhole(entry);
+  await site.assertArrivedWhole(entry);
 });
 
 for (const [name, fault] of [
@@ -159,7 +144,7 @@ for (const [name, fault] of [
     assertHas(site.status(), { waiting: 2, failed: 0 });
     switchOff();
     await site.advance(5 * SECOND);
-    await assertArrivedWhole(entry);
+    await site.assertArrivedWhole(entry);
   });
 }
 
@@ -180,7 +165,7 @@ test('an empty file is never sent over a good photo', async () => {
   await assert.rejects(stagePhoto(site.tablet, Buffer.alloc(0)), { code: 'empty_photo' });
   const restoreSignal = await site.loseSignal();
   const retaken = await site.save({ id: entry.id, slots: ['after'] });
-  site.device.disk.files.set(keyOf(retaken.afterPhoto), Buffer.alloc(0));
+  site.device.disk.files.set(site.fileOf(retaken.afterPhoto), Buffer.alloc(0));
   restoreSignal();
   await site.sync();
   assertHas(await site.atOffice(entry), { afterPhotoUrl: entry.afterPhotoUrl });
@@ -195,7 +180,7 @@ test('requests that arrive twice, together or after a lost reply, make no duplic
   }, /^POST/);
   const entry = await site.saveFinished();
   await site.advance(MINUTE);
-  await assertArrivedWhole(entry);
+  await site.assertArrivedWhole(entry);
   assert.equal((await site.logbook()).length, 1);
   assert.equal((await site.historyOf(entry)).length, 3);
 });

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, before, beforeEach } from 'node:test';
 import { DEFAULT_DETAILS } from '@bmf/rules/entrySchemas';
+import { photoPath } from '@bmf/rules/entryStatus';
 import { jpeg, ok } from '../../../server/test/support/index.js';
-import { stagePhoto } from '../support/device.js';
+import { pathOf } from '../../src/services/sync/fileRecords.js';
+import { sha256, stagePhoto } from '../support/device.js';
 import { startStandIn } from '../support/standIn.js';
 
 export const SECOND = 1000;
@@ -11,7 +13,7 @@ export const MINUTE = 60 * SECOND;
 export const DAY = 24 * 60 * MINUTE;
 
 export const CHANGES = /^POST \/api\/sync\/changes/;
-export const UPLOADS = /^POST .*\/photos\//;
+export const UPLOADS = /^POST .*\/photos/;
 export const PULLS = /^GET \/api\/projects/;
 
 /**
@@ -109,6 +111,19 @@ export function siteForEachTest(deviceOptions) {
     heldWork: async () => (await site.office('get', '/held-work')).items,
     assignTo: ({ id }) =>
       site.office('patch', `/projects/${site.project.id}`, { technicianId: id }),
+
+    /** A photo's key in the device's `disk.files`. */
+    fileOf: ({ id }) =>
+      [...site.device.disk.files.keys()].find((key) => key.endsWith(pathOf(photoPath(id)))),
+
+    async assertArrivedWhole(entry) {
+      const arrived = await site.atOffice(entry);
+      for (const slot of ['beforePhoto', 'afterPhoto']) {
+        const { bytes } = await (await planner()).get(arrived[`${slot}Url`]);
+        assert.equal(sha256(bytes), entry[slot].sha256);
+      }
+      assert.equal(site.status().waiting, 0);
+    },
 
     sent: (pattern) => standIn.requests.filter((r) => pattern.test(`${r.method} ${r.url}`)),
 

@@ -18,13 +18,15 @@ function expiryOf(accessToken) {
   return JSON.parse(atob(claims)).exp * 1000;
 }
 
-/** An upload has its fields first and its file last. */
-function multipart(fields, filePart) {
+/** Each file comes after its own fields. */
+function multipart(files) {
   const data = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined && value !== null) data.append(name, String(value));
+  for (const { name = 'file', fields = {}, part } of files) {
+    for (const [field, value] of Object.entries(fields)) {
+      if (value !== undefined && value !== null) data.append(field, String(value));
+    }
+    data.append(name, part);
   }
-  data.append('file', filePart);
   return data;
 }
 
@@ -116,15 +118,15 @@ export function createApiClient({
     put: withBody('put'),
     patch: withBody('patch'),
 
-    /** `filePart` is a Blob in a browser, `{ uri, name, type }` on a tablet. */
-    async upload(path, fields, filePart, { onProgress, ...options } = {}) {
+    /** A file's `part` is a Blob in a browser, `{ uri, name, type }` on a tablet. */
+    async upload(path, files, { onProgress, ...options } = {}) {
       await refreshIfExpiring();
       return request({
         replyMs: FILE_REPLY_MS,
         ...options,
         method: 'post',
         url: `/api${path}`,
-        data: multipart(fields, filePart),
+        data: multipart(files),
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
       });
     },

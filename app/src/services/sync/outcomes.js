@@ -15,12 +15,17 @@ export const attemptFailed = (item, reason) => ({ item, type: 'attemptFailed', r
 
 export const refused = (item, reason, details) => ({ item, type: 'refused', reason, ...details });
 
+// Neither is the item's fault: it waits for a sign-in, or for the pull that follows a restore.
+const mustWait = (status, body) => status === 401 || body?.code === 'cursor_reset';
+
+/** Whether the API's error answer is one that trying again cannot mend. */
+export const isRefusal = (status, body) => REFUSALS.includes(status) && !mustWait(status, body);
+
 /** What the API's error answer means for an item. */
 export function outcomeOfError(item, status, body) {
   const reason = body?.message ?? `The server answered ${status}`;
-  // Neither is the item's fault: it waits for a sign-in, or for the pull that follows a restore.
-  if (status === 401 || body?.code === 'cursor_reset') return { item, type: 'postponed' };
-  if (!REFUSALS.includes(status)) return attemptFailed(item, reason);
+  if (mustWait(status, body)) return { item, type: 'postponed' };
+  if (!isRefusal(status, body)) return attemptFailed(item, reason);
   return refused(item, reason, { status, body, ownFault: FAULTS_OF_THE_ITEM.includes(status) });
 }
 

@@ -1,6 +1,7 @@
 import { photoPath } from '@bmf/rules/entryStatus';
+import { ApiError } from '../api/errors.js';
 import { pathOf } from './fileRecords.js';
-import { acknowledged, attemptFailed, outcomeOfError, refused } from './outcomes.js';
+import { acknowledged, attemptFailed, isRefusal, outcomeOfError, refused } from './outcomes.js';
 import { toChange } from './sendOrder.js';
 
 const NOT_TRIED = 424;
@@ -21,18 +22,45 @@ export async function sendChanges({ api }, items, options) {
   });
 }
 
-export async function sendPhoto({ api, fileStore }, item, options) {
-  const { entryId, slot, projectId, photoId, updatedAt, copy } = item;
+async function fileOf(fileStore, item) {
+  const { slot, projectId, photoId, updatedAt, copy } = item;
   const { capturedAt, capturedOffset, source, sha256 } = item.photo;
-  const filePart = await fileStore.uploadPart(pathOf(photoPath(photoId)));
-  if (!filePart) return [refused(item, FILE_MISSING, { ownFault: true })];
+  return {
+    name: slot,
+    fields: { projectId, photoId, updatedAt, capturedAt, capturedOffset, source, sha256, copy },
+    part: await fileStore.uploadPart(pathOf(photoPath(photoId))),
+  };
+}
 
-  const reply = await api.upload(
-    `/entries/${entryId}/photos/${slot}`,
-    { projectId, photoId, updatedAt, capturedAt, capturedOffset, source, sha256, copy },
-    filePart,
-    { ...options, replyMs: PHOTO_REPLY_MS[item.attempts] ?? PHOTO_REPLY_MS.at(-1) },
-  );
-  const isEchoed = reply?.photoId === photoId && reply.sha256 === sha256;
-  return [isEchoed ? acknowledged(item, reply) : attemptFailed(item, UNCONFIRMED)];
+function outcomeOfEcho(item, body) {
+  const isEchoed = body?.photoId === item.photoId && body.sha256 === item.photo.sha256;
+  return isEchoed ? acknowledged(item, body) : attemptFailed(item, UNCONFIRMED);
+}
+
+async function sendPhoto({ api, fileStore }, item, options) {
+  const { fields, part } = await fileOf(fileStore, item);
+  if (!part) return [refused(item, FILE_MISSING, { ownFault: true })];
+  const path = `/entries/${item.entryId}/photos/${item.slot}`;
+  return [outcomeOfEcho(item, await api.upload(path, [{ fields, part }], options))];
+}
+
+/** Gives null if one of the two is at fault. The server then keeps neither. */
+async function sendPair({ api, fileStore }, items, options) {
+  const files = await Promise.all(items.map((item) => fileOf(fileStore, item)));
+  if (!files.every(({ part }) => part)) return null;
+  try {
+    const reply = await api.upload(`/entries/${items[0].entryId}/photos`, files, options);
+    return items.map((item, index) => outcomeOfEcho(item, reply?.results?.[index]?.body));
+  } catch (error) {
+    if (error instanceof ApiError && isRefusal(error.status, error.body)) return null;
+    throw error;
+  }
+}
+
+/** Sends a photo, or a Before with its After. A refused pair goes singly, to blame the right one. */
+export async function sendPhotos(tablet, items, request) {
+  const [first] = items;
+  const options = { ...request, replyMs: PHOTO_REPLY_MS[first.attempts] ?? PHOTO_REPLY_MS.at(-1) };
+  const ofPair = items.length > 1 && (await sendPair(tablet, items, options));
+  return ofPair || sendPhoto(tablet, first, options);
 }

@@ -36,6 +36,13 @@ function nextRun(lane, canGo) {
   return run;
 }
 
+/** The photo at the head of a lane and, if it is a Before, the untried After that follows it. */
+function pairAt(lane, canGo) {
+  const [first, next] = lane.inSendOrder;
+  const isPair = first.slot === 'before' && next?.kind === 'photo' && next.slot === 'after';
+  return isPair && next.attempts === 0 && canGo(next) ? [first, next] : [first];
+}
+
 export function toChange(item) {
   const { kind, id, projectId, entryId, updatedAt, fields, photoId, marks, copy } = item;
   return { kind, changeId: id, projectId, entryId, updatedAt, fields, photoId, marks, copy };
@@ -61,8 +68,8 @@ function toBatches(runs, wanted) {
   return [...batches, ...runs.filter((run) => !isFresh(run))].slice(0, wanted);
 }
 
-/** What to send next: up to `room.batches` lists of small changes, and `room.photos` photos. */
-export function nextWork(queue, { busyLanes, room, now }) {
+/** What to send next: up to `room.batches` lists of small changes, and `room.uploads` of photos. */
+export function nextWork(queue, { busyLanes, room, mayPair, now }) {
   const hasEntryWork = (projectId) =>
     queue.totalsByProject().get(projectId).waiting > queue.lanes.get(projectId).waiting;
   const canGo = (item) =>
@@ -75,12 +82,14 @@ export function nextWork(queue, { busyLanes, room, now }) {
     const first = lane.inSendOrder[0];
     if (busyLanes.has(lane.id) || !canGo(first)) return;
     if (first.kind !== 'photo') smallRuns.push(nextRun(lane, canGo));
-    else if (first.attempts > 0) triedPhotos.push(first);
-    else if (untriedPhotos.length < room.photos) untriedPhotos.push(first);
+    else if (first.attempts > 0) triedPhotos.push([first]);
+    else if (untriedPhotos.length < room.uploads) {
+      untriedPhotos.push(mayPair ? pairAt(lane, canGo) : [first]);
+    }
   });
-  triedPhotos.sort((a, b) => a.attempts - b.attempts);
+  triedPhotos.sort(([a], [b]) => a.attempts - b.attempts);
   return {
     batches: toBatches(smallRuns, room.batches),
-    photos: [...untriedPhotos, ...triedPhotos].slice(0, room.photos),
+    uploads: [...untriedPhotos, ...triedPhotos].slice(0, room.uploads),
   };
 }

@@ -1,14 +1,16 @@
 import { ApiError, OfflineError } from '../api/errors.js';
 import { attemptFailed, outcomeOfError, storeOutcomes } from './outcomes.js';
 import { isCreate, laneOf } from './queueItems.js';
-import { sendChanges, sendPhoto } from './requests.js';
+import { sendChanges, sendPhotos } from './requests.js';
 import { nextWork, soonestTry, waitLeft } from './sendOrder.js';
 
 // Small changes have places of their own, so they overtake a backlog of photos.
-const AT_ONCE = { batches: 2, photos: 4 };
+const AT_ONCE = { batches: 2, uploads: 4 };
 const PAUSE_AFTER_ERROR_MS = 5000;
 // While a backlog fills every place, its answers share a commit, and the screen is redrawn once.
 const GATHER = { answers: 32, ms: 1000 };
+
+const idsOf = (items) => items.map((item) => item.id);
 
 /**
  * Empties the queue for as long as `run` lasts. Each outcome passes through `review`, and
@@ -24,6 +26,8 @@ export function createSender(tablet, { run, link, getHeaders, onSent, ...options
   const gatherTimer = run.timer(() => run.task(storeGathered));
   const gathered = [];
   let pausedUntil = null;
+  // A pair saves a request and a commit, but loses twice as much when a poor link cuts it off.
+  let mayPair = false;
 
   /** Notes, before it can arrive, that the server may have an entry: a delete must then follow it. */
   async function beginSend(items) {
@@ -41,8 +45,8 @@ export function createSender(tablet, { run, link, getHeaders, onSent, ...options
     const outagesBefore = link.outages();
     try {
       if (first.kind !== 'photo') return await sendChanges(tablet, items, request);
-      const onProgress = (fraction) => status.setProgress(first.id, fraction);
-      return await sendPhoto(tablet, first, { ...request, onProgress });
+      const onProgress = (fraction) => status.setProgress(idsOf(items), fraction);
+      return await sendPhotos(tablet, items, { ...request, onProgress });
     } catch (error) {
       // The others in each lane were only waiting behind its first.
       const heads = items.filter((item, at) => at === 0 || laneOf(item) !== laneOf(items[at - 1]));
@@ -72,7 +76,7 @@ export function createSender(tablet, { run, link, getHeaders, onSent, ...options
       throw error;
     } finally {
       for (const item of items) busyLanes.delete(laneOf(item));
-      status.endProgress(items.map((item) => item.id));
+      status.endProgress(idsOf(items));
       pump();
     }
   }
@@ -100,20 +104,24 @@ export function createSender(tablet, { run, link, getHeaders, onSent, ...options
     if (items.length > 0) await settle(items, () => outcomes);
   }
 
-  function launchPhoto(item) {
-    room.photos -= 1;
-    busyLanes.add(laneOf(item));
+  function launchUpload(photos) {
+    room.uploads -= 1;
+    busyLanes.add(laneOf(photos[0]));
     run.task(async () => {
-      const answer = exchange([item]);
-      const [{ value: [outcome] = [] }] = await Promise.allSettled([answer]);
-      room.photos += 1;
-      if (outcome?.type === 'acknowledged') {
-        if (gathered.push(outcome) === 1) gatherTimer.after(GATHER.ms);
+      const answer = exchange(photos);
+      const [{ value: outcomes = [] }] = await Promise.allSettled([answer]);
+      room.uploads += 1;
+      const gotThrough =
+        outcomes.length > 0 && outcomes.every(({ type }) => type === 'acknowledged');
+      mayPair = gotThrough;
+      if (gotThrough) {
+        if (gathered.length === 0) gatherTimer.after(GATHER.ms);
+        gathered.push(...outcomes);
         pump();
       } else {
-        await settle([item], () => answer);
+        await settle(photos, () => answer);
       }
-      if (room.photos > 0 || gathered.length >= GATHER.answers) await storeGathered();
+      if (room.uploads > 0 || gathered.length >= GATHER.answers) await storeGathered();
     });
   }
 
@@ -122,9 +130,9 @@ export function createSender(tablet, { run, link, getHeaders, onSent, ...options
     const now = clock.now();
     const pause = waitLeft({ nextTryAt: pausedUntil }, now);
     if (link.isOnline() && !isPaused() && pause === 0) {
-      const { batches, photos } = nextWork(store.queue, { busyLanes, room, now });
+      const { batches, uploads } = nextWork(store.queue, { busyLanes, room, mayPair, now });
       for (const batch of batches) launchBatch(batch);
-      for (const photo of photos) launchPhoto(photo);
+      for (const photos of uploads) launchUpload(photos);
     }
     status.set({ sending: busyLanes.size > 0 });
 

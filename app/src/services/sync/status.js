@@ -21,7 +21,10 @@ export function createStatus({ store, emit }) {
     set,
     setStorage: (changes) => set({ storage: { ...snapshot.storage, ...changes } }),
 
-    setProgress: (id, fraction) => set({ progress: { ...snapshot.progress, [id]: fraction } }),
+    setProgress(ids, fraction) {
+      const going = Object.fromEntries(ids.map((id) => [id, fraction]));
+      set({ progress: { ...snapshot.progress, ...going } });
+    },
 
     endProgress(ids) {
       const going = Object.entries(snapshot.progress).filter(([id]) => !ids.includes(id));
