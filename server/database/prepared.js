@@ -1,3 +1,5 @@
+import { SelectQueryNode } from 'kysely';
+
 class Placeholder {
   constructor(name) {
     this.name = name;
@@ -6,8 +8,13 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 
-/** A name for the text of each prepared query. */
-export const statementNames = new Map();
+/** `{ name, givesRows }` by the text of each prepared query. */
+export const statements = new Map();
+
+function register({ sql, query }) {
+  const givesRows = SelectQueryNode.is(query) || Boolean(query.returning);
+  if (!statements.has(sql)) statements.set(sql, { name: `s${statements.size}`, givesRows });
+}
 
 /**
  * A query that is built once and run often, for the paths where building it would cost more
@@ -21,7 +28,7 @@ export function prepared(build) {
     if (!compiledByDatabase.has(adapter)) {
       const built = build(db, placeholders).compile();
       compiledByDatabase.set(adapter, built);
-      if (!statementNames.has(built.sql)) statementNames.set(built.sql, `s${statementNames.size}`);
+      register(built);
     }
     const compiled = compiledByDatabase.get(adapter);
     const parameters = compiled.parameters.map((each) =>

@@ -24,16 +24,17 @@ export const nextSeq = (tx, count = 1) => (counters.get(tx).seq += count);
 /** Runs `work` inside a write so that, if it throws, only its own changes are undone. */
 export async function attempt(tx, work) {
   await tx.executeQuery(SAVEPOINT);
-  let outcome;
   try {
-    outcome = { value: await work(tx) };
+    const value = await work(tx);
+    // PostgreSQL may tell of a failed write only now.
+    await tx.executeQuery(RELEASE);
+    return { value };
   } catch (error) {
-    outcome = { error };
     // A full disk ends the whole transaction; then the first error is the one to report.
     await tx.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
+    await tx.executeQuery(RELEASE);
+    return { error };
   }
-  await tx.executeQuery(RELEASE);
-  return outcome;
 }
 
 async function runAll(tx, writes) {
