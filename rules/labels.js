@@ -15,10 +15,14 @@ export function labelCode(index) {
 
 export const formatLabel = (code, counter) => `${code}-${String(counter).padStart(3, '0')}`;
 
-/** What a search compares, so that "k7 14", "K7–014" and "k7014" all find K7-014. */
-export function labelSearchText(typed) {
-  const text = typed.normalize('NFKC').trim().toUpperCase();
+const tidied = (typed) => typed.normalize('NFKC').trim().toUpperCase();
+
+/** The label that "k7 14", "K7–014" and "k7014" all mean, or null if only a part was typed. */
+export function wholeLabel(typed) {
+  const text = tidied(typed);
   const [, code, counter] =
     /^([A-Z][A-Z0-9]+)[^A-Z0-9]+(\d+)$/.exec(text) ?? /^([A-Z][A-Z0-9]+?)(\d{3})$/.exec(text) ?? [];
-  return code ? formatLabel(code, counter) : text;
+  return code ? formatLabel(code, counter) : null;
 }
+
+export const labelSearchText = (typed) => wholeLabel(typed) ?? tidied(typed);

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { object } from 'yup';
 import { choice, text, uuid } from '#rules/fields';
-import { labelSearchText } from '#rules/labels';
+import { labelSearchText, wholeLabel } from '#rules/labels';
 import { ENTRY_STATUSES, SLOTS } from '#rules/vocabulary';
 import { contains, whereGiven } from '../database/search.js';
 import { valid } from '../http/input.js';
@@ -29,6 +30,16 @@ function entriesIn(request, place) {
   return entries.where('entries.projectId', 'in', projects);
 }
 
+// As many characters as the shortest label has. Unlike a range, it suits any collation.
+const startOf = (label) => sql`lower(substr(${label}, 1, 6))`;
+
+/** A whole label is looked up in an index. A part of one is looked for in every label. */
+function withLabel(db, entries, typed) {
+  const found = entries.where(contains(db, 'entries.label', labelSearchText(typed)));
+  const label = wholeLabel(typed);
+  return label ? found.where(startOf(sql.ref('entries.label')), '=', startOf(label)) : found;
+}
+
 /**
  * The caller's entries in `place` (`{ projectId }`, `{ buildingId }` or `{ floorPlanId }`), by the
  * filters in the request's query.
@@ -36,9 +47,7 @@ function entriesIn(request, place) {
 export function selectLogbook(request, place) {
   const { search, ...filters } = valid(filterSchema, request.query);
   const query = whereGiven(entriesIn(request, place), 'entries', filters);
-  return search
-    ? query.where(contains(request.server.db, 'entries.label', labelSearchText(search)))
-    : query;
+  return search ? withLabel(request.server.db, query, search) : query;
 }
 
 /** A row's `record` as `caller` may read it. A planner's review comment is for staff. */
@@ -70,10 +79,18 @@ export async function presentEntries({ server, caller }, rows) {
   }));
 }
 
+// Apart, so that PostgreSQL can pass over the entries that do not match in the index alone.
+const recordById = (eb) =>
+  eb
+    .selectFrom('entries as whole')
+    .select('whole.record')
+    .whereRef('whole.id', '=', 'entries.id')
+    .as('record');
+
 /** One page of the logbook of `place`, by the `limit`, `after` and `order` in `params`. */
 export async function readLogbookPage(request, place, params = request.query) {
   const direction = valid(orderSchema, params).order === 'newest' ? 'desc' : 'asc';
-  const query = selectLogbook(request, place).select('record');
+  const query = selectLogbook(request, place).select(recordById);
   const page = await readPage(query, params, LOGBOOK_ORDER, direction);
   return { ...page, items: await presentEntries(request, page.items) };
 }

@@ -65,12 +65,16 @@ const listSchema = object({
   order: choice(Object.keys(ORDERS)),
 });
 
-const lacksTechnician = (eb) =>
-  eb.and([
-    // Those not done, as a range of the index by date.
-    eb(BY_DATE[0].expression, '<', 'done'),
-    eb.or([eb('users.id', 'is', null), eb('active', '=', false), eb('role', '!=', 'technician')]),
+function lacksTechnician(eb) {
+  const unavailable = eb
+    .selectFrom('users')
+    .select('id')
+    .where((user) => user('active', '=', false).or('role', '!=', 'technician'));
+  return eb.and([
+    eb('projects.status', '!=', 'done'),
+    eb('projects.technicianId', 'is', null).or('projects.technicianId', 'in', unavailable),
   ]);
+}
 
 function filtered(db, projects, { search, unassigned, organisationId, ...filters }) {
   let query = whereGiven(whereGiven(projects, 'projects', filters), 'site', { organisationId });

@@ -17,9 +17,10 @@ const INDEXES = {
   maintenanceItems: { byName },
   floorPlans: { byPosition: ['position', 'id'] },
   documents: { byAge: ['uploadedAt', 'id'] },
-  projects: { byDate, ofBuilding: ['buildingId', ...byDate] },
+  projects: { byDate, ofBuilding: ['buildingId', ...byDate], withStatus: ['status', ...byDate] },
   entries: {
-    ofBuilding: ['buildingId', ...byAge, 'label'],
+    ofBuilding: ['buildingId', ...byAge, 'label', 'projectId'],
+    ofBuildingWithLabel: ['buildingId', sql`lower(substr("label", 1, 6))`, ...byAge],
     ofBuildingWithStatus: ['buildingId', 'status', ...byAge, 'floorPlanId'],
     ofFloor: ['floorPlanId', 'buildingId', ...byAge],
   },

@@ -34,6 +34,21 @@ test('the logbook is in the order of the work, and filters by floor, status and 
   assert.deepEqual(await ok(planner.get(`/floor-plans/${roof.id}/pins`)), pins);
 });
 
+test('a search finds a whole label with its copies, and a part of one anywhere', async () => {
+  const site = await firm.addSite();
+  for (const label of ['P4-014', 'P4-014', 'P4-015', 'AP4-014', 'AP4-015', 'fs-014']) {
+    await firm.addEntry(site, { label });
+  }
+  const found = async (search) => {
+    const { items } = await ok(client.get(`/buildings/${site.building.id}/entries`, { search }));
+    return items.map(({ label }) => label).sort();
+  };
+  assert.deepEqual(await found('p4 14'), ['P4-014', 'P4-014/2']);
+  assert.deepEqual(await found('AP4-014'), ['AP4-014']);
+  assert.deepEqual(await found('FS-014'), ['fs-014']);
+  assert.deepEqual(await found('015'), ['AP4-015', 'P4-015']);
+});
+
 test("a building's logbook shows a technician only their own projects", async () => {
   const own = await firm.newSite();
   const theirs = await firm.newSite({ technicianId: firm.otherTechnician.id });
