@@ -7,6 +7,7 @@ const byName = [sql`lower("name")`, 'id'];
 const PROJECT_DATE = sql`((case when "status" = 'done' then 'done' else '' end) || coalesce("plannedDate", '9999-99-99'))`;
 const byDate = [PROJECT_DATE, 'createdAt', 'id'];
 const byAge = ['createdAt', 'id', 'deletedAt'];
+const LABEL_START = sql`lower(substr("label", 1, 6))`;
 
 const REPLACED = ['buildings_organisationId', 'entries_buildingId', 'entries_floorPlanId'];
 
@@ -20,7 +21,7 @@ const INDEXES = {
   projects: { byDate, ofBuilding: ['buildingId', ...byDate], withStatus: ['status', ...byDate] },
   entries: {
     ofBuilding: ['buildingId', ...byAge, 'label', 'projectId'],
-    ofBuildingWithLabel: ['buildingId', sql`lower(substr("label", 1, 6))`, ...byAge],
+    ofBuildingWithLabel: ['buildingId', LABEL_START, ...byAge, 'label', 'projectId'],
     ofBuildingWithStatus: ['buildingId', 'status', ...byAge, 'floorPlanId'],
     ofFloor: ['floorPlanId', 'buildingId', ...byAge],
   },
