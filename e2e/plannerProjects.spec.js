@@ -14,6 +14,7 @@ import {
   words,
 } from './support/office.js';
 
+const buildingField = (page) => page.getByRole('button', { name: 'Building:' });
 const option = (page, name) => page.getByRole('radio', { name });
 const stored = (firm, { id }) => firm.planner.api.get(`/projects/${id}`);
 
@@ -238,7 +239,7 @@ test('two planners who edit different fields of one project both keep their chan
   });
 });
 
-test('a form keeps a building or technician that its picker has not listed', async ({
+test('a form keeps a technician who is not listed, and the building that it was opened from', async ({
   page,
   firm,
   site,
@@ -252,23 +253,47 @@ test('a form keeps a building or technician that its picker has not listed', asy
   await fillAndSave(page, { Title: 'Risers' });
   await expect(cards(page, 'project', 'Risers')).toContainText('First Technician');
 
-  // The buildings that the first form listed are still cached, without this one.
   const annexe = await firm.addBuilding(site.organisation, { name: 'Annexe' });
   await openSection(page, 'Organisations');
   await cards(page, 'organisation').click();
   await cards(page, 'building', 'Annexe').click();
   await openSection(page, 'Projects');
   await button(page, 'New project').click();
+  await expect(buildingField(page)).toContainText('Annexe, Leeds');
   await fillAndSave(page, { Title: 'Survey' });
   await expectTitle(page, 'Survey');
   const { items } = await firm.planner.api.get(`/projects?buildingId=${annexe.id}`);
   expect(items).toMatchObject([{ title: 'Survey' }]);
 });
 
+test('a building past the first page is found by a search', async ({ page, firm, site }) => {
+  const add = (name) => firm.addBuilding(site.organisation, { name });
+  await Promise.all(Array.from({ length: 100 }, (_, n) => add(`Block ${n}`)));
+  const wharf = await add('Wharf Court');
+  await signIn(page, firm.planner, '/project-form');
+  await fillAndSave(page, { Title: 'Survey' });
+  await expect(words(page, 'Choose a building')).toBeVisible();
+
+  await buildingField(page).tap();
+  await expect(field(page, 'Search buildings')).toBeFocused();
+  await fill(page, { 'Search buildings': 'lighthouse' });
+  await expect(dialog(page)).toContainText('No buildings match');
+  await fill(page, { 'Search buildings': 'wharf' });
+  await expect(page.getByTestId('building-row')).toHaveText([/Wharf Court/]);
+  await page.getByTestId('building-row').tap();
+  await expect(words(page, 'Choose a building')).toBeHidden();
+  await button(page, 'Save').tap();
+  await expectTitle(page, 'Survey');
+  const { items } = await firm.planner.api.get(`/projects?buildingId=${wharf.id}`);
+  expect(items).toMatchObject([{ title: 'Survey' }]);
+});
+
 test('a draft can be deleted until it has been assigned', async ({ page, firm, site }) => {
   await signIn(page, firm.planner);
   await button(page, 'New project').click();
-  await fillAndSave(page, { Title: 'Survey', Building: { value: site.building.id } });
+  await buildingField(page).click();
+  await dialog(page).getByRole('button', { name: site.building.name }).click();
+  await fillAndSave(page, { Title: 'Survey' });
   await expect(words(page, 'Needs someone')).toBeVisible();
   await button(page, 'Edit project').click();
   await button(page, 'Delete').click();
@@ -280,10 +305,8 @@ test('a draft can be deleted until it has been assigned', async ({ page, firm, s
   await button(dialog(page), 'Reassign').click();
   await cards(page, 'project').getByText('Draft').click();
   await button(page, 'Edit project').click();
-  await expect(field(page, 'Building')).toBeDisabled();
-  await expect(field(page, 'Building').locator(':checked')).toHaveText(
-    'Mill House, Leeds (Northgate Estates)',
-  );
+  await expect(buildingField(page)).toBeDisabled();
+  await expect(buildingField(page)).toHaveText('Mill House, Leeds (Northgate Estates)');
   await expect(button(page, 'Delete')).toBeHidden();
 });
 

@@ -1,4 +1,5 @@
 import { dateIn, maintenanceCounts, maintenanceStatus } from '#rules/maintenance';
+import { contains } from '../database/search.js';
 import { visible } from '../http/scope.js';
 
 export const today = (app) => dateIn(app.settings.timeZone, new Date(app.now()));
@@ -9,6 +10,13 @@ export const selectBuildings = (db, caller) =>
     .innerJoin('organisations', 'organisations.id', 'buildings.organisationId')
     .selectAll('buildings')
     .select('organisations.name as organisationName');
+
+/** Whether a building's name, street, city or client holds the text `search`. */
+export function buildingMatches(db, search) {
+  const holds = (column) => contains(db, column, search);
+  const clients = db.selectFrom('organisations').select('id').where(holds('name'));
+  return (eb) => eb.or(['name', 'street', 'city'].map(holds)).or('organisationId', 'in', clients);
+}
 
 /** Adds what the dashboard needs of a building's projects, as far as `caller` may see them. */
 export function withProjectTotals(query, db, caller) {

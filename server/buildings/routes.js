@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { object } from 'yup';
-import { uuid } from '#rules/fields';
+import { text, uuid } from '#rules/fields';
 import { buildingSchema } from '#rules/officeSchemas';
 import { PLANNERS, SIGNED_IN } from '../auth/access.js';
 import { anyRow, whereGiven } from '../database/search.js';
@@ -10,9 +10,14 @@ import { nameKey, readPage, textKey } from '../http/paging.js';
 import { Problem } from '../http/problems.js';
 import { oneOf } from '../http/scope.js';
 import { touchBuilding } from '../sync/sequence.js';
-import { presentBuildings, selectBuildings, withProjectTotals } from './queries.js';
+import {
+  buildingMatches,
+  presentBuildings,
+  selectBuildings,
+  withProjectTotals,
+} from './queries.js';
 
-const filterSchema = object({ organisationId: uuid() });
+const filterSchema = object({ organisationId: uuid(), search: text(200) });
 
 export default async function buildingRoutes(app) {
   const { db, files } = app;
@@ -24,7 +29,9 @@ export default async function buildingRoutes(app) {
   }
 
   app.get('/buildings', SIGNED_IN, async (request) => {
-    const query = whereGiven(listed(request), 'listed', valid(filterSchema, request.query));
+    const { search, ...filters } = valid(filterSchema, request.query);
+    const filtered = whereGiven(listed(request), 'listed', filters);
+    const query = search ? filtered.where(buildingMatches(db, search)) : filtered;
     const page = await readPage(query, request.query, [nameKey('name'), textKey('id')]);
     return { ...page, items: await presentBuildings(app, page.items) };
   });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { object } from 'yup';
 import { choice, flag, text, uuid } from '#rules/fields';
 import { PROJECT_STATUSES } from '#rules/vocabulary';
+import { buildingMatches } from '../buildings/queries.js';
 import { contains, whereGiven } from '../database/search.js';
 import { valid } from '../http/input.js';
 import { nameKey, readPageOfParts, textKey } from '../http/paging.js';
@@ -32,21 +33,11 @@ const ORDERS = {
 
 /** Looks through each building and user once, however many projects they have. */
 function matching(db, search) {
-  const inAny = (columns) => (eb) => eb.or(columns.map((name) => contains(db, name, search)));
-  const buildings = db
-    .selectFrom('buildings')
-    .select('id')
-    .where((eb) => {
-      const clients = db
-        .selectFrom('organisations')
-        .select('id')
-        .where(inAny(['name']));
-      return inAny(['name', 'street', 'city'])(eb).or('organisationId', 'in', clients);
-    });
+  const buildings = db.selectFrom('buildings').select('id').where(buildingMatches(db, search));
   const users = db
     .selectFrom('users')
     .select('id')
-    .where(inAny(['name']));
+    .where(contains(db, 'name', search));
   return (eb) =>
     eb.or([
       contains(db, 'title', search),

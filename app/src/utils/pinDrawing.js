@@ -9,6 +9,8 @@ const WIDEST_MARGIN = 240;
 const PIN_REACH = 24;
 // Drawing this many pins takes about a frame on a slow tablet.
 const PINS_PER_FRAME = 250;
+// With more of a kind than this, their outlines blot out their colour, and drawing takes seconds.
+const MOST_DRAWN = 2000;
 
 export function sheetMargin(frame, pixelRatio) {
   const spare = LARGEST_SURFACE_PX / pixelRatio - Math.max(frame.width, frame.height);
@@ -27,21 +29,31 @@ function eachOnSheet(points, view, frame, margin, visit) {
   }
 }
 
-/** `shape` is a path in relative commands, about the pin's centre. */
-export function pinPath(points, shape, view, frame, margin) {
-  let path = '';
-  eachOnSheet(points, view, frame, margin, (x, y) => {
-    path += `M${x} ${y}${shape}`;
-  });
-  return path;
-}
-
 export function countOnSheet(points, view, frame, margin) {
   let count = 0;
   eachOnSheet(points, view, frame, margin, () => {
     count += 1;
   });
   return count;
+}
+
+/**
+ * `shape` is a path in relative commands, about the pin's centre. In a great crowd, one pin stands
+ * for all in a square of its size.
+ */
+export function pinPath(points, shape, view, frame, margin) {
+  const isThinned = countOnSheet(points, view, frame, margin) > MOST_DRAWN;
+  const taken = new Set();
+  let path = '';
+  eachOnSheet(points, view, frame, margin, (x, y) => {
+    if (isThinned) {
+      const square = `${Math.floor(x / PIN_REACH)} ${Math.floor(y / PIN_REACH)}`;
+      if (taken.has(square)) return;
+      taken.add(square);
+    }
+    path += `M${x} ${y}${shape}`;
+  });
+  return path;
 }
 
 /** Where the sheet that was drawn for the view `drawn` lies under the present `view`. */

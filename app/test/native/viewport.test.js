@@ -128,6 +128,19 @@ describe('the sheet of pins', () => {
     expect(countOnSheet(points, close, frame, 100)).toBe(1);
   });
 
+  test('draws each of 2,000 pins, and thins a greater crowd without losing one that stands apart', () => {
+    const drawnOf = (count) => {
+      const crowd = Array.from({ length: count - 1 }, (_, n) => [
+        (n % 200) / 500,
+        Math.floor(n / 200) / 250,
+      ]);
+      return pinPath([...crowd.flat(), 0.5, 0.5], '', fit, frame, 100).match(/M[^M]+/g);
+    };
+    expect(drawnOf(2000)).toHaveLength(2000);
+    expect(drawnOf(20_000).length).toBeLessThan(200);
+    expect(drawnOf(20_000)).toContain('M612 412');
+  });
+
   test('follows the plan between redraws', () => {
     expect(sheetPosition(fit, fit, 100)).toEqual({ left: -100, top: -100, scale: 1 });
     const { left, scale } = sheetPosition(fit, close, 100);

@@ -20,6 +20,18 @@ test("a client sees only their organisation's buildings; another's is as if miss
   await answered(otherClient.patch(`/buildings/${theirs.id}`, { name: 'Mine' }), 403);
 });
 
+test("a search finds a building by its name, street, city or client, within the caller's own", async () => {
+  const { id: organisationId } = await ok(planner.post('/organisations', { name: 'Żuraw Ltd' }));
+  const address = { name: 'The 100% Depot', street: '9 Kiln Lane', city: 'Truro' };
+  const depot = await firm.addBuilding({ organisationId, ...address });
+  const found = async (by, search) => idsOf((await ok(by.get('/buildings', { search }))).items);
+  for (const search of ['%', ' kiln LANE ', 'truro', 'żuraw']) {
+    assert.deepEqual(await found(planner, search), [depot.id]);
+    assert.deepEqual(await found(client, search), []);
+  }
+  assert.deepEqual(await found(planner, ''), await found(planner));
+});
+
 test('typed text is trimmed, keeps its accents and markup, and is checked', async () => {
   const building = await firm.addBuilding({
     name: '  <b>Łódź</b> Ελλάδα ',

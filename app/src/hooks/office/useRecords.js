@@ -30,9 +30,9 @@ export function useAllRecords(kind, filters, options) {
   });
 }
 
-export function useRecord(kind, id) {
+export function useRecord(kind, id, options) {
   const { get } = useRepository(kind);
-  return useLiveQuery([kind, id], () => get(id));
+  return useLiveQuery([kind, id], () => get(id), options);
 }
 
 /** Read afresh and only once, so that nothing moves under the person typing. Without an id, `{}`. */
