@@ -111,3 +111,64 @@ test('a sixth technician takes the place of one with nothing waiting, or is told
   await signIn(page, site.technician);
   await expectInOffice(firm, site, (entry) => entry.status, ['finished']);
 });
+
+test('pages that closed in mid-write leave room for the next technician, and undo that write', async ({
+  page,
+  firm,
+}) => {
+  await page.addInitScript(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message, ...rest) {
+      const { type, data } = message;
+      if (type === 'exec' && localStorage.stallOnOpening) window.isStalled = true;
+      if (window.isStalled) return;
+      if (type === 'exec') {
+        window.exec = (source) => post.call(this, { type, id: -1, data: { ...data, source } });
+      }
+      post.call(this, message, ...rest);
+    };
+  });
+  async function closePage() {
+    await page.evaluate(() => {
+      window.isStalled = true;
+      for (const key of Object.keys(localStorage)) {
+        if (!key.startsWith('bmf.register.')) localStorage.removeItem(key);
+      }
+    });
+    await page.context().clearCookies();
+  }
+  async function openAs(user) {
+    await signIn(page, user);
+    await expect(page.getByText('No projects assigned yet')).toBeVisible();
+    const tablet = await tabletIn(page);
+    await tablet.evaluate(({ sync }) => sync.idle().then(sync.stop));
+    return tablet;
+  }
+  const putDraft = (tablet, length) =>
+    tablet.evaluate(
+      ({ drafts }, count) => drafts.put('draft', 'x'.repeat(count), { photoIds: ['photo'] }),
+      length,
+    );
+
+  await page.goto('/');
+  await page.evaluate(() => (localStorage.stallOnOpening = 'yes'));
+  await signIn(page, await firm.addUser());
+  await page.waitForFunction(() => window.isStalled);
+  await closePage();
+
+  // The longest write outgrows SQLite's cache, so part of it reaches the database file.
+  const users = [];
+  for (const length of [5_000_000, 10, 10, 10]) {
+    users.push(await firm.addUser());
+    const tablet = await openAs(users.at(-1));
+    await putDraft(tablet, 1);
+    await page.evaluate(() => window.exec('begin'));
+    await putDraft(tablet, length);
+    await closePage();
+  }
+  await openAs(await firm.addUser());
+  await closePage();
+
+  const tablet = await openAs(users[0]);
+  expect(await tablet.evaluate(({ drafts }) => drafts.get('draft'))).toBe('x');
+});

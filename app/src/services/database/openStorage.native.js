@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createConnection } from './connection.js';
 import { createDocumentFiles } from './documentFiles.js';
 
-export async function openStorage(database) {
+export async function openStorage({ database }) {
   const sqlite = await openDatabaseAsync(`${database}.db`);
   await sqlite.execAsync('pragma journal_mode = wal; pragma synchronous = full');
   return {

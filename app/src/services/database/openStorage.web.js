@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createBlobFiles } from './blobFiles.js';
 import { createConnection } from './connection.js';
-import { readRegister, removeRecord } from './deviceRegister';
+import { readRegister, removeRecord, writeRecord } from './deviceRegister';
 import { BrowserFullError, TabletInUseError } from './errors.js';
 import { createIndexedBlobs, deleteIndexedBlobs } from './indexedBlobs';
 
@@ -26,25 +26,38 @@ function lockBrowser() {
   });
 }
 
-/** The register can lag behind a database, and knows nothing of a draft's photos. */
-async function holdsWork({ database }) {
+/** Reading a database also undoes a write that its page closed in the middle of. */
+async function readFrom({ database }, sql) {
   const sqlite = await openDatabaseAsync(`${database}.db`);
   try {
-    // A database that was removed just before the page closed comes back empty.
-    const [{ user_version: format }] = await sqlite.getAllAsync('pragma user_version');
-    if (format === 0) return false;
-    const [work] = await sqlite.getAllAsync(
-      "select 1 from queue union all select 1 from drafts where photo_ids <> '[]' limit 1",
-    );
-    return Boolean(work);
+    return await sqlite.getAllAsync(sql);
   } finally {
     await sqlite.closeAsync();
   }
 }
 
+/** Such a write leaves its journal in the pool. It may go only once the write is undone. */
+async function freeJournalOf(record) {
+  await readFrom(record, 'pragma user_version');
+  await deleteDatabaseAsync(`${record.database}.db-journal`);
+}
+
+/** The register can lag behind a database, and knows nothing of a draft's photos. */
+async function holdsWork(record) {
+  // A database that was made or removed just before the page closed is empty.
+  const [{ user_version: format }] = await readFrom(record, 'pragma user_version');
+  if (format === 0) return false;
+  const [work] = await readFrom(
+    record,
+    "select 1 from queue union all select 1 from drafts where photo_ids <> '[]' limit 1",
+  );
+  return Boolean(work);
+}
+
 /** Gives up the longest-unused database that has nothing waiting. It can be pulled again. */
-async function makeRoomFor(database) {
-  const others = readRegister().filter((record) => record.database !== database);
+async function makeRoomAmong(others) {
+  // A colleague's damaged database must not keep this one shut.
+  for (const other of others) await Promise.allSettled([freeJournalOf(other)]);
   if (others.length < MAX_DATABASES) return;
   for (const other of others.sort((a, b) => a.usedAt - b.usedAt)) {
     if (await holdsWork(other)) continue;
@@ -56,9 +69,14 @@ async function makeRoomFor(database) {
   throw new BrowserFullError(others.map((record) => record.name));
 }
 
-export async function openStorage(database) {
+export async function openStorage(record) {
+  const { database } = record;
   if (!holdsLock) await lockBrowser();
-  await makeRoomFor(database);
+  const register = readRegister();
+  const others = register.filter((other) => other.database !== database);
+  await makeRoomAmong(others);
+  // Before the file is made, since one that the register lacks could never be given up.
+  if (others.length === register.length) writeRecord(record);
   const sqlite = await openDatabaseAsync(`${database}.db`);
   // Each page is a call to the file system.
   await sqlite.execAsync('pragma page_size = 16384; pragma temp_store = memory');

@@ -27,7 +27,9 @@ export function openTablet({ origin, user, labelCode, api }) {
   return inTurn(async () => {
     await current?.close();
     const database = await databaseName(origin, user.id);
-    const storage = await openStorage(database);
+    const owner = { database, origin, userId: user.id, name: user.name };
+    const recordOf = (waiting) => ({ ...owner, waiting, usedAt: Date.now() });
+    const storage = await openStorage(recordOf(0));
     current = await createTablet({
       ...storage,
       user,
@@ -39,10 +41,7 @@ export function openTablet({ origin, user, labelCode, api }) {
       },
       newId: randomUUID,
       sha256,
-      onWaiting(waiting) {
-        const usedAt = Date.now();
-        writeRecord({ database, origin, userId: user.id, name: user.name, waiting, usedAt });
-      },
+      onWaiting: (waiting) => writeRecord(recordOf(waiting)),
     });
     return current;
   });
