@@ -21,6 +21,7 @@ export const BROKEN_RULES = {
       'serverTime - clock.now()',
       'serverTime - clock.now() || 0',
     ],
+    ['app/src/services/api/client.js', 'if (isCurrent()) await', 'if (reply.user) $&'],
     [`${SYNC}/puller.js`, 'hasMore = page.hasMore;', 'if (!page.cursor) return result; $&'],
     [
       `${SYNC}/requests.js`,
