@@ -8,7 +8,9 @@ export function SearchField({ label, value, onChange, style, ...props }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.box, style]}>
-      <Icon name="magnify" />
+      <View style={styles.icon}>
+        <Icon name="magnify" />
+      </View>
       <TextInput
         {...props}
         role="searchbox"
@@ -22,7 +24,9 @@ export function SearchField({ label, value, onChange, style, ...props }) {
         style={styles.input}
       />
       {Boolean(value) && (
-        <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />
+        <View style={styles.clear}>
+          <IconButton icon="close" label={t('clear', { label })} onPress={() => onChange('')} />
+        </View>
       )}
     </View>
   );
@@ -33,17 +37,21 @@ const styles = StyleSheet.create({
     height: sizes.field,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.md,
     borderWidth: 1,
     borderColor: colours.outline,
     borderRadius: sizes.radius,
     backgroundColor: colours.surface,
   },
+  // These lie within the input, so that the focus ring follows the box.
+  icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
   input: {
     flex: 1,
     minWidth: 0,
     height: '100%',
-    paddingHorizontal: space.sm,
+    paddingLeft: 44,
+    paddingRight: 48,
+    borderRadius: sizes.radius,
     fontSize: type.body.fontSize,
     color: colours.text,
   },
