@@ -42,7 +42,8 @@ export function countOnSheet(points, view, frame, margin) {
  * for all in a square of its size.
  */
 export function pinPath(points, shape, view, frame, margin) {
-  const isThinned = countOnSheet(points, view, frame, margin) > MOST_DRAWN;
+  const isThinned =
+    points.length / 2 > MOST_DRAWN && countOnSheet(points, view, frame, margin) > MOST_DRAWN;
   const taken = new Set();
   let path = '';
   eachOnSheet(points, view, frame, margin, (x, y) => {

@@ -22,11 +22,10 @@ export function useRecords(kind, filters, options) {
 }
 
 /** Every match, for a picker. That can be thousands, so it is polled only until it has loaded. */
-export function useAllRecords(kind, filters, options) {
+export function useAllRecords(kind, filters) {
   const { all } = useRepository(kind);
   return useLiveQuery([kind, 'all', filters], () => all(filters), {
     refetchInterval: ({ state }) => Boolean(state.error) && OPTIONS_RETRY_MS,
-    ...options,
   });
 }
 

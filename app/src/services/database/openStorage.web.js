@@ -26,29 +26,30 @@ function lockBrowser() {
   });
 }
 
-/** Reading a database also undoes a write that its page closed in the middle of. */
-async function readFrom({ database }, sql) {
+async function withDatabase({ database }, read) {
   const sqlite = await openDatabaseAsync(`${database}.db`);
   try {
-    return await sqlite.getAllAsync(sql);
+    return await read(sqlite);
   } finally {
     await sqlite.closeAsync();
   }
 }
 
-/** Such a write leaves its journal in the pool. It may go only once the write is undone. */
+const formatOf = async (sqlite) =>
+  (await sqlite.getAllAsync('pragma user_version'))[0].user_version;
+
+/** A page that closes in mid-write leaves its journal in the pool. */
 async function freeJournalOf(record) {
-  await readFrom(record, 'pragma user_version');
+  // Any read undoes that write, and only then may its journal go.
+  await withDatabase(record, formatOf);
   await deleteDatabaseAsync(`${record.database}.db-journal`);
 }
 
 /** The register can lag behind a database, and knows nothing of a draft's photos. */
-async function holdsWork(record) {
+async function holdsWork(sqlite) {
   // A database that was made or removed just before the page closed is empty.
-  const [{ user_version: format }] = await readFrom(record, 'pragma user_version');
-  if (format === 0) return false;
-  const [work] = await readFrom(
-    record,
+  if ((await formatOf(sqlite)) === 0) return false;
+  const [work] = await sqlite.getAllAsync(
     "select 1 from queue union all select 1 from drafts where photo_ids <> '[]' limit 1",
   );
   return Boolean(work);
@@ -60,7 +61,7 @@ async function makeRoomAmong(others) {
   for (const other of others) await Promise.allSettled([freeJournalOf(other)]);
   if (others.length < MAX_DATABASES) return;
   for (const other of others.sort((a, b) => a.usedAt - b.usedAt)) {
-    if (await holdsWork(other)) continue;
+    if (await withDatabase(other, holdsWork)) continue;
     await deleteIndexedBlobs(other.database);
     await deleteDatabaseAsync(`${other.database}.db`);
     removeRecord(other);
