@@ -21,7 +21,7 @@ export function SearchField({ label, value, onChange, style, ...props }) {
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        style={styles.input}
+        style={[styles.input, Boolean(value) && styles.besideClear]}
       />
       {Boolean(value) && (
         <View style={styles.clear}>
@@ -45,12 +45,13 @@ const styles = StyleSheet.create({
   // These lie within the input, so that the focus ring follows the box.
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
+  besideClear: { paddingRight: 48 },
   input: {
     flex: 1,
     minWidth: 0,
     height: '100%',
     paddingLeft: 44,
-    paddingRight: 48,
+    paddingRight: space.sm,
     borderRadius: sizes.radius,
     fontSize: type.body.fontSize,
     color: colours.text,
